@@ -1,0 +1,19 @@
+/* A phone draws no focus outline around a text field. */
+input,
+textarea {
+  outline: none;
+}
+
+/*
+ * react-native-safe-area-context reads the insets from the padding of a hidden element, which it
+ * sets to env(safe-area-inset-*). A desktop browser reports zero, so these are a phone's values.
+ */
+body > div[style*="safe-area-inset"] {
+  padding: 47px 0 34px !important;
+}
+
+@media (max-width: 320px) {
+  body > div[style*="safe-area-inset"] {
+    padding: 20px 0 0 !important;
+  }
+}
