@@ -1,0 +1,95 @@
+import { randomUUID } from "node:crypto";
+import { connectAdmin } from "../../dev/admin.js";
+import { createFirebaseConfig, getTestPorts } from "../../dev/environment.js";
+import { FUNCTIONS_REGION, HOST, PROJECT_ID } from "../../dev/ports.js";
+import { saveOrganisation } from "../../scripts/provisioning/saveOrganisation.js";
+import { saveAccount, saveMembership } from "../../scripts/provisioning/saveUser.js";
+
+export { waitUntil } from "./waitUntil.js";
+
+const PASSWORD = "test-password";
+
+function createUniqueId(prefix) {
+  return `${prefix}-${randomUUID().replaceAll("-", "").slice(0, 16)}`;
+}
+
+async function postJson(url, body, headers) {
+  const response = await fetch(url, {
+    method: "POST",
+    headers: { "Content-Type": "application/json", ...headers },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.headers.get("Content-Type")?.includes("json")) {
+    throw new Error(`POST ${url} returned status ${response.status}: ${text}`);
+  }
+  return JSON.parse(text);
+}
+
+export function getFirebaseConfig() {
+  return createFirebaseConfig(getTestPorts());
+}
+
+export function getAdmin() {
+  return connectAdmin(getTestPorts());
+}
+
+export function getFunctionUrl(name) {
+  return `http://${HOST}:${getTestPorts().functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+}
+
+/** Creates an organisation with a unique id, and returns its fields with that `id`. */
+export async function createOrganisation(overrides) {
+  const organisation = {
+    id: createUniqueId("org"),
+    name: "Maple Grove Funeral Home",
+    country: "US",
+    timeZone: "America/Chicago",
+    plan: "standard",
+    ancestryOptions: ["English", "French", "German", "Irish", "Italian", "Mexican"],
+    locations: ["Removal vehicle", "Cooler", "Preparation room", "Chapel", "Crematory"],
+    crematoryLocations: ["Crematory"],
+    caseTypes: [
+      { id: "burial", name: "Burial", isPreNeed: false },
+      { id: "cremation", name: "Cremation", isPreNeed: false },
+      { id: "pre-need", name: "Pre-need", isPreNeed: true },
+    ],
+    taskTemplates: [],
+    ...overrides,
+  };
+  await saveOrganisation(getAdmin(), organisation);
+  return organisation;
+}
+
+export async function createUser({ orgIds, role = "director", displayName = "Dana Whitfield" }) {
+  const id = createUniqueId("user");
+  const user = { id, email: `${id}@example.com`, password: PASSWORD, displayName, role };
+  await saveAccount(getAdmin(), user);
+  for (const orgId of orgIds) await saveMembership(getAdmin(), { orgId, userId: id });
+  return user;
+}
+
+/** Signs in with the password, so the token has no second-factor claim. */
+export async function getIdToken({ email, password }) {
+  const { options, emulators } = getFirebaseConfig();
+  const { idToken, error } = await postJson(
+    `http://${HOST}:${emulators.authPort}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=${options.apiKey}`,
+    { email, password, returnSecureToken: true },
+  );
+  if (error) throw new Error(`Sign-in as ${email} failed: ${error.message}`);
+  return idToken;
+}
+
+/**
+ * Calls a callable function, signed out when `idToken` is omitted, and returns its result. A
+ * refusal rejects with the client SDK's `code` (such as "functions/permission-denied") and `details`.
+ */
+export async function callFunction(name, data, idToken) {
+  const headers = idToken ? { Authorization: `Bearer ${idToken}` } : {};
+  const { result, error } = await postJson(getFunctionUrl(name), { data: data ?? null }, headers);
+  if (error) {
+    const code = `functions/${error.status.toLowerCase().replaceAll("_", "-")}`;
+    throw Object.assign(new Error(error.message), { code, details: error.details });
+  }
+  return result;
+}

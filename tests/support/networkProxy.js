@@ -1,0 +1,120 @@
+import { once } from "node:events";
+import net from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
+import { createFirebaseConfig, getTestPorts } from "../../dev/environment.js";
+import { HOST } from "../../dev/ports.js";
+
+const SERVICES = ["auth", "firestore", "functions"];
+const HTTP_REQUEST_LINE = /^[A-Z]+ \S+ HTTP\/1\.1\r\n/;
+
+/**
+ * Creates one device's network: a TCP proxy in front of each emulator. Pass its `firebaseConfig`
+ * to the app, and `close` it after the test.
+ */
+export async function createNetworkProxy(targetPorts = getTestPorts()) {
+  const sockets = new Set();
+  let state = "connected";
+  let oneWayLatencyMs = 0;
+  let requestCount = 0;
+  let shouldDropResponse = false;
+
+  function destroySockets() {
+    for (const socket of sockets) socket.destroy();
+  }
+
+  function trackSocket(socket) {
+    sockets.add(socket);
+    socket.on("close", () => sockets.delete(socket));
+    // A reset is how a cut connection ends. The "close" event that follows ends the other side.
+    socket.on("error", () => socket.destroy());
+  }
+
+  function forwardData(source, destination, filterChunk) {
+    let delivery = Promise.resolve();
+    const enqueue = (deliver) => {
+      const delay = oneWayLatencyMs > 0 && sleep(oneWayLatencyMs);
+      delivery = Promise.all([delivery, delay]).then(deliver);
+    };
+    source.on("data", (chunk) => {
+      if (filterChunk(chunk) && state === "connected") enqueue(() => destination.write(chunk));
+    });
+    source.on("close", () => {
+      if (state !== "hanging") enqueue(() => destination.end());
+    });
+  }
+
+  function handleConnection(service, client) {
+    trackSocket(client);
+    if (state === "cut") {
+      client.destroy();
+      return;
+    }
+    const server = net.connect({ port: targetPorts[service], host: HOST, noDelay: true });
+    trackSocket(server);
+    let isResponseDropped = false;
+
+    forwardData(client, server, (chunk) => {
+      if (!HTTP_REQUEST_LINE.test(chunk.toString("latin1"))) return true;
+      requestCount += 1;
+      if (service === "functions" && shouldDropResponse && state === "connected") {
+        shouldDropResponse = false;
+        isResponseDropped = true;
+      }
+      return true;
+    });
+    forwardData(server, client, () => {
+      if (isResponseDropped) client.destroy();
+      return !isResponseDropped;
+    });
+  }
+
+  const listeners = [];
+  const ports = {};
+  for (const service of SERVICES) {
+    const listener = net.createServer({ noDelay: true }, (client) =>
+      handleConnection(service, client),
+    );
+    await once(listener.listen(0, HOST), "listening");
+    listeners.push(listener);
+    ports[service] = listener.address().port;
+  }
+
+  return {
+    firebaseConfig: createFirebaseConfig(ports),
+
+    /** Closes every connection and refuses new ones, as in airplane mode. */
+    cut() {
+      state = "cut";
+      destroySockets();
+    },
+
+    /** Keeps connections open and delivers nothing, as on a signal too weak to carry data. */
+    hang() {
+      state = "hanging";
+    },
+
+    restore() {
+      // Connections that hung have lost bytes and cannot resume.
+      if (state === "hanging") destroySockets();
+      state = "connected";
+    },
+
+    /** Lets the next function call reach the server, then closes its connection unanswered. */
+    dropNextResponse() {
+      shouldDropResponse = true;
+    },
+
+    setLatency(roundTripMs) {
+      oneWayLatencyMs = roundTripMs / 2;
+    },
+
+    /** Counts HTTP/1.1 requests, the phone's only kind. Firestore's Node build uses gRPC instead. */
+    getRequestCount: () => requestCount,
+
+    async close() {
+      const closed = listeners.map((listener) => once(listener.close(), "close"));
+      destroySockets();
+      await Promise.all(closed);
+    },
+  };
+}
