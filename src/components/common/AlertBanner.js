@@ -1,0 +1,96 @@
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { radius, spacing, tones } from "../../constants/theme";
+import ActionButton from "./ActionButton";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import IconAction from "./IconAction";
+import useAnnouncement from "./useAnnouncement";
+
+const DEFAULT_ICONS = {
+  primary: "information-outline",
+  neutral: "information-outline",
+  success: "check-circle-outline",
+  warning: "alert-outline",
+  error: "alert-circle-outline",
+};
+
+/** Set `isAnnounced` when the banner is the result of an action, such as a failed save. */
+const AlertBanner = ({
+  tone = "error",
+  icon,
+  title,
+  message,
+  action,
+  onDismiss,
+  isAnnounced = false,
+  style,
+}) => {
+  const { colors } = useTheme();
+  const { foreground, container } = tones[tone];
+  useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(". "));
+
+  return (
+    <View
+      role={isAnnounced ? "alert" : undefined}
+      style={[styles.banner, { backgroundColor: colors[container] }, style]}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {Boolean(title) && (
+            <AppText weight="semibold" color={foreground}>
+              {title}
+            </AppText>
+          )}
+          {Boolean(message) && (
+            <AppText variant={title ? "caption" : "body"} color={foreground}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <ActionButton
+            variant="text"
+            isCompact
+            color={foreground}
+            style={styles.action}
+            {...action}
+          />
+        )}
+      </View>
+      {onDismiss && (
+        <IconAction
+          icon="close"
+          label="Dismiss"
+          color={foreground}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.lg,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  action: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
+  dismiss: { marginRight: -spacing.md, marginVertical: -spacing.sm },
+});
+
+export default AlertBanner;

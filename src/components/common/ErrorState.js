@@ -1,0 +1,23 @@
+import EmptyState from "./EmptyState";
+import useAnnouncement from "./useAnnouncement";
+
+const ErrorState = ({
+  title = "This could not be loaded",
+  message = "Your saved entries are safe. Please try again.",
+  onRetry,
+  isCompact,
+}) => {
+  useAnnouncement(title);
+  return (
+    <EmptyState
+      tone="error"
+      icon="alert-circle-outline"
+      title={title}
+      message={message}
+      isCompact={isCompact}
+      action={onRetry && { label: "Try again", icon: "refresh", onPress: () => onRetry() }}
+    />
+  );
+};
+
+export default ErrorState;

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { radius, shadows, sizes, spacing } from "../../constants/theme";
+import ActionButton from "./ActionButton";
+import useColumnInset from "./useColumnInset";
+
+const FloatingAction = ({ label, icon = "plus", onPress, isAboveTabBar = true }) => {
+  const right = useColumnInset();
+  const insets = useSafeAreaInsets();
+  const bottom = spacing.lg + (isAboveTabBar ? 0 : insets.bottom);
+  return (
+    <View style={[styles.container, { right, bottom }]}>
+      <ActionButton label={label} icon={icon} onPress={onPress} style={styles.button} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", borderRadius: radius.floating, boxShadow: shadows.floating },
+  button: { minHeight: sizes.floatingAction, paddingRight: 20, borderRadius: radius.floating },
+});
+
+export default FloatingAction;

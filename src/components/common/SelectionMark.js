@@ -1,0 +1,15 @@
+import Icon from "./Icon";
+
+const ICONS = {
+  checkbox: { checked: "checkbox-marked", unchecked: "checkbox-blank-outline" },
+  radio: { checked: "radiobox-marked", unchecked: "radiobox-blank" },
+};
+
+const SelectionMark = ({ type, isChecked }) =>
+  isChecked ? (
+    <Icon name={ICONS[type].checked} size={24} color="primary" />
+  ) : (
+    <Icon name={ICONS[type].unchecked} size={24} />
+  );
+
+export default SelectionMark;

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
+import AppText from "./AppText";
+import IconAction from "./IconAction";
+
+const SheetHeader = ({ title, onClose }) => {
+  const { colors } = useTheme();
+  return (
+    <View>
+      <View style={[styles.grabber, { backgroundColor: colors.outline }]} />
+      {Boolean(title) && (
+        <View style={styles.titleRow}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <IconAction icon="close" label="Close" onPress={onClose} style={styles.close} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grabber: {
+    width: 36,
+    height: 4,
+    alignSelf: "center",
+    marginTop: 10,
+    marginBottom: 14,
+    borderRadius: radius.full,
+    opacity: 0.5,
+  },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    paddingLeft: 20,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1, fontSize: 21, lineHeight: 28 },
+  close: { marginVertical: -spacing.sm },
+});
+
+export default SheetHeader;

@@ -1,0 +1,94 @@
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { columnStyle, radius, shadows, spacing } from "../../constants/theme";
+import ActionButton from "./ActionButton";
+import AppText from "./AppText";
+import Avatar from "./Avatar";
+import useAnnouncement from "./useAnnouncement";
+
+// Clears the main tab bar and a form's footer.
+const BOTTOM_BAR_CLEARANCE = 84;
+
+const TONE_ICONS = {
+  primary: "bell-outline",
+  neutral: "information-outline",
+  success: "check",
+  warning: "alert-outline",
+  error: "alert-circle-outline",
+};
+
+const ToastCard = ({ tone, title, message, action, onHide }) => {
+  const { colors } = useTheme();
+  useAnnouncement([title, message].filter(Boolean).join(". "));
+
+  const handleAction = () => {
+    onHide();
+    action.onPress();
+  };
+
+  return (
+    <View style={styles.column}>
+      <View role="alert" style={[styles.card, { backgroundColor: colors.inverseSurface }]}>
+        <Avatar icon={TONE_ICONS[tone]} tone={tone} size={30} />
+        <View style={styles.text}>
+          {Boolean(title) && (
+            <AppText variant="label" color="inverseOnSurface">
+              {title}
+            </AppText>
+          )}
+          {Boolean(message) && (
+            <AppText variant="caption" color="inverseOnSurface">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <ActionButton
+            variant="text"
+            isCompact
+            color="inversePrimary"
+            label={action.label}
+            onPress={handleAction}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+// The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+const TOAST_CONFIG = {
+  notice: ({ isVisible, hide, props }) => isVisible && <ToastCard {...props} onHide={hide} />,
+};
+
+const ToastHost = () => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="notice"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { ...columnStyle, paddingHorizontal: spacing.lg },
+  card: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.floating,
+    boxShadow: shadows.floating,
+  },
+  text: { flex: 1 },
+  action: { marginVertical: -spacing.sm, marginRight: -spacing.xs },
+});
+
+export default ToastHost;
