@@ -13,6 +13,7 @@ const NATIVE_PACKAGES = [
   "standard-navigation/",
   "expo",
   "@expo",
+  "@formatjs/",
   "@shopify/flash-list/",
   "react-error-boundary/",
   "firebase/",
