@@ -43,6 +43,10 @@ module.exports = () => {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(BUILD_NUMBER),
       supportsTablet: true,
+      infoPlist: {
+        // HTTPS only, except for Metro and the emulators on the local network.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { isMatch } from "date-fns";
-import { Modal, StyleSheet, View } from "react-native";
-import { Button, Text, TextInput, useTheme } from "react-native-paper";
+import { Modal, StyleSheet, TextInput, View } from "react-native";
+import { Button, Text, useTheme } from "react-native-paper";
 
 const MODES = {
   date: { label: "Picker date", pattern: "yyyy-MM-dd" },
@@ -22,7 +22,7 @@ const PickerDialog = ({ mode, title, value, maximumValue, onConfirm, onCancel })
           <Text variant="titleMedium">{title}</Text>
           <TextInput
             autoFocus
-            mode="outlined"
+            style={[styles.input, { color: colors.onSurface, borderColor: colors.outline }]}
             aria-label={label}
             placeholder={pattern.toUpperCase()}
             value={text}
@@ -47,6 +47,7 @@ const FakeDatePicker = ({ isOpen, ...dialogProps }) =>
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: "center", justifyContent: "center", padding: 24 },
   dialog: { width: "100%", maxWidth: 360, borderRadius: 24, padding: 24, gap: 16 },
+  input: { minHeight: 48, borderWidth: 1, borderRadius: 8, paddingHorizontal: 12, fontSize: 16 },
   actions: { flexDirection: "row", justifyContent: "flex-end", gap: 8 },
 });
 

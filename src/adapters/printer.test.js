@@ -1,0 +1,67 @@
+import { File, Paths } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { createPrinter } from "./printer";
+
+// expo-file-system runs on jest-expo's in-memory file system.
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const HTML = "<p>Custody record</p>";
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  printToFileAsync.mockImplementation(async ({ html }) => {
+    const file = new File(Paths.cache, "generated.pdf");
+    file.create();
+    file.write(html);
+    return { uri: file.uri };
+  });
+});
+
+test("closing the print dialog is no error", async () => {
+  printAsync.mockRejectedValue({ code: "ERR_PRINT_INCOMPLETE" });
+
+  await expect(createPrinter().printHtml(HTML)).resolves.toBeUndefined();
+});
+
+test("reports a print job that fails", async () => {
+  printAsync.mockRejectedValue(new Error("Printing job encountered an error"));
+
+  await expect(createPrinter().printHtml(HTML)).rejects.toThrow("Printing job");
+});
+
+test("shares the rendered file", async () => {
+  let sharedText;
+  shareAsync.mockImplementation(async (uri) => {
+    sharedText = await new File(uri).text();
+  });
+
+  await createPrinter().sharePdf({ html: HTML, fileName: "record" });
+
+  expect(sharedText).toBe(HTML);
+});
+
+test.each([
+  ["record", "record.pdf"],
+  ["record.pdf", "record.pdf"],
+  ["2026/0142", "2026-0142.pdf"],
+])("shares the file name %s as %s", async (fileName, expectedName) => {
+  await createPrinter().sharePdf({ html: HTML, fileName });
+
+  expect(new File(shareAsync.mock.lastCall[0]).name).toBe(expectedName);
+});
+
+test("leaves no file after sharing", async () => {
+  await createPrinter().sharePdf({ html: HTML, fileName: "record" });
+
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test("leaves no file when sharing fails", async () => {
+  shareAsync.mockRejectedValue(new Error("Failed to share the file"));
+
+  await expect(createPrinter().sharePdf({ html: HTML, fileName: "record" })).rejects.toThrow();
+
+  expect(Paths.cache.list()).toEqual([]);
+});
