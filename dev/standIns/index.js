@@ -1,0 +1,1 @@
+export const startStandIns = async () => ({ urls: {}, close: async () => {} });

@@ -1,0 +1,3 @@
+export const OPEN_CASE_STATUSES = ["draft", "active", "pending"];
+
+export const isCaseClosed = (caseSummary) => caseSummary.status === "closed";

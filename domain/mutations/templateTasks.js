@@ -1,0 +1,1 @@
+export const syncTemplateTasks = async (store, mutation, context) => {};

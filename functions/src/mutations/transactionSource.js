@@ -1,0 +1,22 @@
+import { COLLECTIONS } from "../../../domain/collections.js";
+import { decodeSnapshot } from "../../../domain/firestoreCodec.js";
+
+/** A source for `createBufferedStore`. `preloadPaths` are read in a single request. */
+export const createTransactionSource = async (firestore, transaction, preloadPaths) => {
+  const references = [...new Set(preloadPaths)].map((path) => firestore.doc(path));
+  const snapshots = await transaction.getAll(...references);
+  const snapshotByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot]));
+
+  return {
+    get: async (path) =>
+      decodeSnapshot(snapshotByPath.get(path) ?? (await transaction.get(firestore.doc(path)))),
+
+    find: async (collection, filters) => {
+      let query = COLLECTIONS[collection].isNested
+        ? firestore.collectionGroup(collection)
+        : firestore.collection(collection);
+      for (const [field, value] of Object.entries(filters)) query = query.where(field, "==", value);
+      return (await transaction.get(query)).docs.map(decodeSnapshot);
+    },
+  };
+};

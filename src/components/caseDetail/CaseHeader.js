@@ -1,0 +1,3 @@
+const CaseHeader = () => null;
+
+export default CaseHeader;

@@ -1,0 +1,3 @@
+const SyncIndicator = () => null;
+
+export default SyncIndicator;

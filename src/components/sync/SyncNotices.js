@@ -1,0 +1,3 @@
+const SyncNotices = () => null;
+
+export default SyncNotices;

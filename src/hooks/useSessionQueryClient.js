@@ -1,0 +1,45 @@
+import { QueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Queries read SQLite, so they work offline and go stale only through a change event.
+        networkMode: "always",
+        staleTime: Infinity,
+        // A failed local read would fail again; the error boundary offers the way back.
+        retry: false,
+        throwOnError: true,
+      },
+      mutations: { networkMode: "always" },
+    },
+  });
+
+// A change without a `caseId` or `path`, such as an erased cache, affects its whole collection.
+const isWatched = (watches, change) =>
+  watches.collections.includes(change.collection) &&
+  ["caseId", "path"].every(
+    (key) => !watches[key] || change[key] === undefined || change[key] === watches[key],
+  );
+
+/** One QueryClient per session. Storage's change events invalidate the queries that watch them. */
+export const useSessionQueryClient = (session) => {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    const unsubscribe = session.database.subscribe(async (changes) => {
+      const predicate = ({ meta }) =>
+        Boolean(meta?.watches) && changes.some((change) => isWatched(meta.watches, change));
+      // Invalidation alone would let a first read that is in flight return the old rows.
+      await queryClient.cancelQueries({ predicate });
+      await queryClient.invalidateQueries({ predicate });
+    });
+    return () => {
+      unsubscribe();
+      queryClient.clear();
+    };
+  }, [session, queryClient]);
+
+  return queryClient;
+};

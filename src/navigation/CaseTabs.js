@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import CaseHeader from "../components/caseDetail/CaseHeader";
+import TopTabBar from "../components/common/TopTabBar";
+import TrackingTab from "../screens/custody/TrackingTab";
+import FamilyTab from "../screens/family/FamilyTab";
+import NotesTab from "../screens/notes/NotesTab";
+import OverviewTab from "../screens/overview/OverviewTab";
+import DemographicsTab from "../screens/records/DemographicsTab";
+import VitalsTab from "../screens/records/VitalsTab";
+import ServiceTab from "../screens/service/ServiceTab";
+import CaseTasksTab from "../screens/tasks/CaseTasksTab";
+
+const Tab = createBottomTabNavigator();
+
+// The names are the last segment of a notification's targetPath.
+const TABS = [
+  { name: "overview", title: "Overview", component: OverviewTab },
+  { name: "vitals", title: "Vitals", component: VitalsTab },
+  { name: "demographics", title: "Demographics", component: DemographicsTab },
+  { name: "service", title: "Service Details", component: ServiceTab },
+  { name: "family", title: "Family", component: FamilyTab },
+  { name: "notes", title: "Notes", component: NotesTab },
+  { name: "tasks", title: "Tasks", component: CaseTasksTab },
+  { name: "tracking", title: "Tracking", component: TrackingTab },
+];
+
+const SCREEN_OPTIONS = { headerShown: false, tabBarPosition: "top" };
+
+const renderTabBar = (props) => <TopTabBar {...props} />;
+
+const CaseTabs = ({ route }) => {
+  const { caseId } = route.params;
+  return (
+    <>
+      <CaseHeader caseId={caseId} />
+      <Tab.Navigator backBehavior="none" tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+        {TABS.map(({ name, title, component }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            initialParams={{ caseId }}
+            options={{ title }}
+          />
+        ))}
+      </Tab.Navigator>
+    </>
+  );
+};
+
+export default CaseTabs;

@@ -1,0 +1,3 @@
+const NotificationRouter = ({ children }) => children({});
+
+export default NotificationRouter;

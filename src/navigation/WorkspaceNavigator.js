@@ -1,0 +1,75 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+
+import SheetHost from "../components/common/SheetHost";
+import SyncNotices from "../components/sync/SyncNotices";
+import { getNavigationTheme } from "../constants/theme";
+import { useOrganisation } from "../hooks/useOrganisation";
+import CaseTabs from "./CaseTabs";
+import MainTabs from "./MainTabs";
+import NotificationRouter from "./NotificationRouter";
+import { accountRoutes } from "./routes/accountRoutes";
+import { caseListRoutes } from "./routes/caseListRoutes";
+import { caseRoutes } from "./routes/caseRoutes";
+import { custodyRoutes } from "./routes/custodyRoutes";
+import { familyRoutes } from "./routes/familyRoutes";
+import { noteRoutes } from "./routes/noteRoutes";
+import { overviewRoutes } from "./routes/overviewRoutes";
+import { taskRoutes } from "./routes/taskRoutes";
+
+const Stack = createStackNavigator();
+
+const ROUTES = {
+  ...accountRoutes,
+  ...caseListRoutes,
+  ...caseRoutes,
+  ...custodyRoutes,
+  ...familyRoutes,
+  ...noteRoutes,
+  ...overviewRoutes,
+  ...taskRoutes,
+};
+
+const getCaseId = ({ params }) => params.caseId;
+
+/** Everything that a signed-in user sees inside one organisation. */
+const WorkspaceNavigator = () => {
+  const theme = useTheme();
+  const organisation = useOrganisation();
+  const isMotionReduced = useReducedMotion();
+  const screenOptions = {
+    ...(isMotionReduced && { animation: "none" }),
+    headerShown: false,
+    cardStyle: styles.card,
+  };
+
+  return (
+    <NotificationRouter>
+      {(containerProps) => (
+        <NavigationContainer
+          key={organisation.id}
+          theme={getNavigationTheme(theme)}
+          {...containerProps}
+        >
+          <SheetHost>
+            <Stack.Navigator screenOptions={screenOptions}>
+              <Stack.Screen name="Main" component={MainTabs} />
+              <Stack.Screen name="Case" component={CaseTabs} getId={getCaseId} />
+              {Object.entries(ROUTES).map(([name, component]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+            <SyncNotices />
+          </SheetHost>
+        </NavigationContainer>
+      )}
+    </NotificationRouter>
+  );
+};
+
+const styles = StyleSheet.create({ card: { flex: 1 } });
+
+export default WorkspaceNavigator;

@@ -1,0 +1,3 @@
+const CaseListScreen = () => null;
+
+export default CaseListScreen;

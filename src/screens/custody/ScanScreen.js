@@ -1,0 +1,3 @@
+const ScanScreen = () => null;
+
+export default ScanScreen;

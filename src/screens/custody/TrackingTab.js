@@ -1,0 +1,3 @@
+const TrackingTab = () => null;
+
+export default TrackingTab;

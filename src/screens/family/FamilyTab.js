@@ -1,0 +1,3 @@
+const FamilyTab = () => null;
+
+export default FamilyTab;

@@ -1,0 +1,3 @@
+const NotesTab = () => null;
+
+export default NotesTab;

@@ -1,0 +1,3 @@
+const InboxScreen = () => null;
+
+export default InboxScreen;

@@ -1,0 +1,3 @@
+const OverviewTab = () => null;
+
+export default OverviewTab;

@@ -1,0 +1,3 @@
+const DemographicsTab = () => null;
+
+export default DemographicsTab;

@@ -1,0 +1,3 @@
+const VitalsTab = () => null;
+
+export default VitalsTab;

@@ -1,0 +1,3 @@
+const ServiceTab = () => null;
+
+export default ServiceTab;

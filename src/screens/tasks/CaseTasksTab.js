@@ -1,0 +1,3 @@
+const CaseTasksTab = () => null;
+
+export default CaseTasksTab;

@@ -1,0 +1,3 @@
+const TaskListScreen = () => null;
+
+export default TaskListScreen;

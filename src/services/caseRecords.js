@@ -1,0 +1,27 @@
+import { CASE_RECORD_ID } from "../../domain/paths.js";
+
+const MUTATION_TYPES = {
+  vitals: "updateVitals",
+  demographics: "updateDemographics",
+  service: "updateService",
+  intake: "updateIntake",
+};
+
+/** The change that edits a case's one document in `collection`, for `queue.enqueue`. */
+export const createCaseRecordChange = ({
+  orgId,
+  caseId,
+  collection,
+  changedFields,
+  baseValues,
+}) => ({
+  mutationType: MUTATION_TYPES[collection],
+  orgId,
+  caseId,
+  documentId: CASE_RECORD_ID,
+  changedFields,
+  baseValues: baseValues ?? {},
+});
+
+export const saveCaseRecord = (session, edit) =>
+  session.queue.enqueue(createCaseRecordChange(edit));

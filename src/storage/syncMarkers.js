@@ -1,0 +1,22 @@
+// A marker records how far something has been fetched. It commits with the rows that it covers.
+
+export const SYNC_MARKERS = "syncMarkers";
+
+export const getFeedMarkerKey = (orgId, collection) => `feed/${orgId}/${collection}`;
+
+export const getCaseDetailMarkerKey = (caseId, collection) => `case/${caseId}/${collection}`;
+
+/** Marks a case opened on this phone, whose details are complete before any fetch. */
+export const getLocalCaseMarkerKey = (caseId) => `localCase/${caseId}`;
+
+export const readMarker = async (executor, key) => {
+  const [row] = await executor.all("SELECT value FROM sync_markers WHERE key = ?", [key]);
+  return row ? JSON.parse(row.value) : null;
+};
+
+export const writeMarker = (transaction, { key, orgId, value }) =>
+  transaction.run("REPLACE INTO sync_markers (key, org_id, value) VALUES (?, ?, ?)", [
+    key,
+    orgId,
+    JSON.stringify(value),
+  ]);

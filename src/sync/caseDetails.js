@@ -1,0 +1,109 @@
+import { getDocsFromServer } from "firebase/firestore";
+
+import { OPEN_CASE_STATUSES } from "../../domain/caseStatus.js";
+import { COLLECTIONS, PREFETCHED_COLLECTIONS } from "../../domain/collections.js";
+import { decodeSnapshot } from "../../domain/firestoreCodec.js";
+import {
+  getCaseDetailMarkerKey,
+  readMarker,
+  SYNC_MARKERS,
+  writeMarker,
+} from "../storage/syncMarkers.js";
+import { commitInScope } from "./listen.js";
+import {
+  createCaseDetailPageQuery,
+  createCaseDetailsQuery,
+  getPagePosition,
+} from "./remoteQueries.js";
+import { storeDocuments } from "./serverDocuments.js";
+
+// A case's existing details are fetched once per collection; the feeds then keep them current.
+// The marker is `{ nextPosition }`, null after the last page. `context` is as in feeds.js.
+
+const PREFETCH_CASE_COUNT = 10;
+const PREFETCHED = "prefetched";
+
+const fetchPage = async (context, collection, caseId, position) => {
+  const { pageSize, sortField } = COLLECTIONS[collection];
+  const { docs } = await getDocsFromServer(
+    createCaseDetailPageQuery(context, collection, caseId, position),
+  );
+  const isLastPage = docs.length < pageSize;
+  const nextPosition = isLastPage ? null : getPagePosition(docs.at(-1), collection, sortField);
+  return { docs, collection, caseIds: [caseId], nextPosition };
+};
+
+const fetchAll = async (context, collection, caseIds) => {
+  const { docs } = await getDocsFromServer(createCaseDetailsQuery(context, collection, caseIds));
+  return { docs, collection, caseIds, nextPosition: null };
+};
+
+const startFirstFetches = (context, collection, caseIds) =>
+  COLLECTIONS[collection].pageSize
+    ? caseIds.map((caseId) => fetchPage(context, collection, caseId, null))
+    : [fetchAll(context, collection, caseIds)];
+
+const commitResponses = (context, responses) =>
+  commitInScope(context, async (transaction) => {
+    const documents = responses.flatMap(({ docs }) => docs.map(decodeSnapshot));
+    await storeDocuments(transaction, documents);
+    for (const { collection, caseIds, nextPosition } of responses) {
+      for (const caseId of caseIds) {
+        const key = getCaseDetailMarkerKey(caseId, collection);
+        await writeMarker(transaction, { key, orgId: context.orgId, value: { nextPosition } });
+        transaction.recordChange({ collection: SYNC_MARKERS, caseId });
+      }
+    }
+  });
+
+export const loadCaseDetails = async (context, caseId, collection) => {
+  const marker = await readMarker(context.database, getCaseDetailMarkerKey(caseId, collection));
+  if (marker && !COLLECTIONS[collection].isOnDemand) return;
+  await commitResponses(
+    context,
+    await Promise.all(startFirstFetches(context, collection, [caseId])),
+  );
+};
+
+export const loadNextDetailPage = async (context, caseId, collection) => {
+  const marker = await readMarker(context.database, getCaseDetailMarkerKey(caseId, collection));
+  if (!marker?.nextPosition) return;
+  await commitResponses(context, [
+    await fetchPage(context, collection, caseId, marker.nextPosition),
+  ]);
+};
+
+const listCaseIdsToPrefetch = async ({ database, orgId }) => {
+  const rows = await database.all(
+    `SELECT id FROM (
+       SELECT case_id AS id FROM documents
+       WHERE org_id = ? AND collection = 'pins' AND NOT is_deleted
+       UNION ALL
+       SELECT id FROM case_index WHERE org_id = ? AND status IN (SELECT value FROM json_each(?))
+     )
+     WHERE NOT EXISTS (SELECT 1 FROM sync_markers WHERE key = printf(?, id)) LIMIT ?`,
+    [
+      orgId,
+      orgId,
+      JSON.stringify(OPEN_CASE_STATUSES),
+      getCaseDetailMarkerKey("%s", PREFETCHED),
+      PREFETCH_CASE_COUNT,
+    ],
+  );
+  return [...new Set(rows.map(({ id }) => id))];
+};
+
+/** Fetches the details of pinned and open cases, so that they can be read without a signal. */
+export const prefetchCaseDetails = async (context) => {
+  let caseIds = await listCaseIdsToPrefetch(context);
+  while (caseIds.length > 0 && !context.scope.isStopped()) {
+    const responses = await Promise.all(
+      PREFETCHED_COLLECTIONS.flatMap((collection) =>
+        startFirstFetches(context, collection, caseIds),
+      ),
+    );
+    const completion = { docs: [], collection: PREFETCHED, caseIds, nextPosition: null };
+    await commitResponses(context, [...responses, completion]);
+    caseIds = await listCaseIdsToPrefetch(context);
+  }
+};

@@ -1,0 +1,104 @@
+import { getDocsFromServer } from "firebase/firestore";
+
+import { COLLECTIONS } from "../../domain/collections.js";
+import { decodeSnapshot } from "../../domain/firestoreCodec.js";
+import { getFeedMarkerKey, readMarker, SYNC_MARKERS, writeMarker } from "../storage/syncMarkers.js";
+import { commitInScope, listen } from "./listen.js";
+import {
+  createBackfillQuery,
+  createChangesQuery,
+  createOpenDocumentsQuery,
+  getPagePosition,
+} from "./remoteQueries.js";
+import { storeDocuments } from "./serverDocuments.js";
+
+// A feed keeps one collection of one organisation current. Its marker is
+// `{ cursor, backfillCount, backfillPosition, isBackfilled }`; `cursor` is an `updatedAt`.
+// `context` is `{ scope, database, firestore, orgId, userId, events, feedStates }`.
+
+// Server timestamps are not in commit order, so a listener starts this much before its cursor.
+const CURSOR_OVERLAP_MS = 30_000;
+const BACKFILL_PAGE_SIZE = 250;
+
+const readFeedMarker = ({ database, orgId }, collection) =>
+  readMarker(database, getFeedMarkerKey(orgId, collection));
+
+const commitFeedDocuments = (context, collection, snapshots, markerFields) =>
+  commitInScope(context, async (transaction) => {
+    const { orgId } = context;
+    const key = getFeedMarkerKey(orgId, collection);
+    await storeDocuments(transaction, snapshots.map(decodeSnapshot));
+    const value = { ...(await readMarker(transaction, key)), ...markerFields };
+    await writeMarker(transaction, { key, orgId, value });
+    if ("isBackfilled" in markerFields) transaction.recordChange({ collection: SYNC_MARKERS });
+  });
+
+const getUpdatedAt = (snapshot) => Math.floor(snapshot.get("updatedAt").toMillis());
+
+/** The first sync: fixes the cursor, then fetches the open documents. */
+export const initializeFeed = async (context, collection) => {
+  if (await readFeedMarker(context, collection)) return;
+  const { openFilter, backfillLimit = 0 } = COLLECTIONS[collection];
+  const [latest] = (await getDocsFromServer(createBackfillQuery(context, collection, null, 1)))
+    .docs;
+  const openSnapshots =
+    latest && openFilter
+      ? (await getDocsFromServer(createOpenDocumentsQuery(context, collection))).docs
+      : [];
+  await commitFeedDocuments(context, collection, openSnapshots, {
+    cursor: latest ? getUpdatedAt(latest) : 0,
+    backfillCount: 0,
+    backfillPosition: null,
+    isBackfilled: !latest || backfillLimit === 0,
+  });
+};
+
+/** Fetches older documents page by page, and resumes from the last page stored. */
+export const backfillFeed = async (context, collection) => {
+  const { backfillLimit } = COLLECTIONS[collection];
+  let marker = await readFeedMarker(context, collection);
+  while (!context.scope.isStopped() && !marker.isBackfilled) {
+    const pageSize = Math.min(BACKFILL_PAGE_SIZE, backfillLimit - marker.backfillCount);
+    const { docs } = await getDocsFromServer(
+      createBackfillQuery(context, collection, marker.backfillPosition, pageSize),
+    );
+    const backfillCount = marker.backfillCount + docs.length;
+    const isBackfilled = docs.length < pageSize || backfillCount >= backfillLimit;
+    marker = {
+      backfillCount,
+      backfillPosition: isBackfilled ? null : getPagePosition(docs.at(-1), collection, "updatedAt"),
+      isBackfilled,
+    };
+    await commitFeedDocuments(context, collection, docs, marker);
+  }
+};
+
+/** Listens for changes after the cursor until the scope stops or the listener fails. */
+export const followFeed = async (context, collection, onLive) => {
+  const { scope, orgId, feedStates } = context;
+  const setLive = (isLive) => feedStates.update({ [getFeedMarkerKey(orgId, collection)]: isLive });
+  let { cursor } = await readFeedMarker(context, collection);
+
+  const handleSnapshot = async (snapshot) => {
+    // A snapshot from the cache may be incomplete, so it never moves the cursor.
+    const isLive = !snapshot.metadata.fromCache;
+    const changedSnapshots = snapshot
+      .docChanges()
+      .filter(({ type }) => type !== "removed")
+      .map((change) => change.doc);
+    const previousCursor = cursor;
+    if (isLive && !snapshot.empty) cursor = Math.max(cursor, getUpdatedAt(snapshot.docs.at(-1)));
+    if (changedSnapshots.length > 0 || cursor !== previousCursor) {
+      await commitFeedDocuments(context, collection, changedSnapshots, { cursor });
+    }
+    setLive(isLive);
+    if (isLive) onLive();
+  };
+
+  try {
+    const sinceMs = Math.max(0, cursor - CURSOR_OVERLAP_MS);
+    await listen(scope, createChangesQuery(context, collection, sinceMs), handleSnapshot);
+  } finally {
+    setLive(false);
+  }
+};

@@ -1,0 +1,65 @@
+import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
+import { httpsCallable } from "firebase/functions";
+
+import { decodeSnapshot, encodeDocument } from "../../domain/firestoreCodec.js";
+import { createBufferedStore } from "../../domain/mutations/bufferedStore.js";
+import { groupMutations } from "../../domain/mutations/dependencies.js";
+import { getHandler } from "../../domain/mutations/registry.js";
+
+// Both transports resolve with `{ results, documents }`, and reject when the answer is unknown.
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+export const sendThroughFunction = async ({ functions }, mutations) => {
+  const call = httpsCallable(functions, "applyMutations", { timeout: REQUEST_TIMEOUT_MS });
+  return (await call({ mutations })).data;
+};
+
+const writePersonalDocument = (firestore, mutation) =>
+  runTransaction(
+    firestore,
+    async (transaction) => {
+      const store = createBufferedStore({
+        get: async (path) => decodeSnapshot(await transaction.get(doc(firestore, path))),
+      });
+      await getHandler(mutation).apply(store, mutation);
+      const [change] = store.getWrites();
+      if (!change) return [];
+      const document = { ...change, version: (await store.getSourceVersion(change.path)) + 1 };
+      transaction.set(doc(firestore, document.path), {
+        ...encodeDocument(document),
+        updatedAt: serverTimestamp(),
+      });
+      return [{ ...document, updatedAt: mutation.createdAt + mutation.clockOffsetMs }];
+    },
+    // The sender retries with its own backoff.
+    { maxAttempts: 1 },
+  );
+
+const sendPersonalGroup = async (firestore, mutations, response) => {
+  for (const mutation of mutations) {
+    try {
+      response.documents.push(...(await writePersonalDocument(firestore, mutation)));
+      response.results.push({ id: mutation.id, status: "applied" });
+    } catch (error) {
+      if (error.code !== "permission-denied") {
+        response.results.push({ id: mutation.id, status: "deferred" });
+        return;
+      }
+      response.results.push({
+        id: mutation.id,
+        status: "rejected",
+        reason: "permission-denied",
+        message: "You do not have permission to make this change.",
+      });
+    }
+  }
+};
+
+export const sendDirectly = async ({ firestore }, mutations) => {
+  const response = { results: [], documents: [] };
+  await Promise.all(
+    groupMutations(mutations).map((group) => sendPersonalGroup(firestore, group, response)),
+  );
+  return response;
+};

@@ -1,0 +1,26 @@
+import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
+
+import { LIVE_COLLECTIONS } from "../../domain/collections.js";
+import { createUserSession } from "../../src/services/userSession.js";
+import { countQueueEntries } from "../../src/storage/queueRows.js";
+import { getFeedMarkerKey } from "../../src/storage/syncMarkers.js";
+import { waitUntil } from "./waitUntil.js";
+
+/** Signs `user` in on `device` and starts syncing, without rendering anything. */
+export const openSession = async (device, user) => {
+  const adapters = { ...device.adapters, createAuthPersistence: () => inMemoryPersistence };
+  const { firebaseConfig } = device;
+  const session = await createUserSession({ adapters, firebaseConfig, userId: user.id });
+  await signInWithEmailAndPassword(session.getFirebase().auth, user.email, user.password);
+  session.sync.start();
+  return session;
+};
+
+export const waitUntilLive = (session, orgId) =>
+  waitUntil(() => {
+    const feedStates = session.sync.feedStates.getSnapshot();
+    return LIVE_COLLECTIONS.every((collection) => feedStates[getFeedMarkerKey(orgId, collection)]);
+  });
+
+export const waitUntilSent = (session) =>
+  waitUntil(async () => (await countQueueEntries(session.database)).waiting === 0);
