@@ -1,7 +1,7 @@
 import { parsePath } from "../paths.js";
 
 const matchesFilters = (document, filters) =>
-  Object.entries(filters).every(([field, value]) => document[field] === value);
+  Object.entries(filters).every(([field, value]) => [value].flat().includes(document[field]));
 
 /**
  * The store that mutation handlers read and write. Writes stay in memory until the caller takes
@@ -29,7 +29,7 @@ export const createBufferedStore = (source) => {
     if (document) set(path, { ...(writes.get(path) ?? document), ...fields });
   };
 
-  /** `filters` are equality tests and include `orgId`. */
+  /** Each filter is a value, or a list of allowed values. `filters` includes `orgId`. */
   const find = async (collection, filters) => {
     const storedDocuments = await source.find(collection, filters);
     for (const document of storedDocuments) reads.set(document.path, document);

@@ -13,6 +13,12 @@ export const createRejection = (reason, message, details) =>
 export const createConflict = (reason, details) =>
   new MutationError({ status: "conflict", reason, ...details });
 
+export const createCaseClosedRejection = () =>
+  createRejection(
+    "case-closed",
+    "This case is closed. A director can reopen it in the office system.",
+  );
+
 export const createInvalidFieldsRejection = (issues) =>
   createRejection("invalid-fields", issues[0].message, { issues });
 

@@ -1,4 +1,4 @@
-import { getMemberPath } from "../paths.js";
+import { readMembers } from "./members.js";
 
 /**
  * For a handler's `finalize` step: notifies each active member in `userIds` once, never the
@@ -6,11 +6,8 @@ import { getMemberPath } from "../paths.js";
  */
 export const notifyMembers = async (store, mutation, context, userIds, fields) => {
   const { id, authorId, orgId, caseId } = mutation;
-  const recipientIds = [...new Set(userIds)].filter((userId) => userId && userId !== authorId);
-  const members = await Promise.all(
-    recipientIds.map((userId) => store.get(getMemberPath(orgId, userId))),
-  );
-  for (const member of members.filter((candidate) => candidate?.isActive)) {
+  const recipientIds = userIds.filter((userId) => userId !== authorId);
+  for (const member of await readMembers(store, orgId, recipientIds)) {
     store.set(`notifications/${authorId}_${id}_${member.id}`, {
       ...fields,
       userId: member.id,

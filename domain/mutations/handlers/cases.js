@@ -1,4 +1,5 @@
 import { newCaseRecord } from "../../caseRecord.js";
+import { isReadyToActivate } from "../../caseStatus.js";
 import { demographicsRecord } from "../../demographics.js";
 import { intakeRecord } from "../../intake.js";
 import { getCasePath } from "../../paths.js";
@@ -7,6 +8,8 @@ import { assignCaseNumber, getCountersPath } from "../caseNumbers.js";
 import { createCaseRecordHandler } from "../caseRecordHandler.js";
 import { parseRecordChanges } from "../recordEdits.js";
 import { syncTemplateTasks } from "../templateTasks.js";
+import { dismissDuplicate, flagPossibleDuplicates } from "./duplicates.js";
+import { updateCase } from "./updateCase.js";
 
 const keepNames = (...fields) => Object.fromEntries(fields.map((field) => [field, field]));
 
@@ -26,8 +29,8 @@ const vitalsEdit = createCaseRecordHandler({
 });
 
 const activateCompleteDraft = async (store, { caseId }) => {
-  const { status, firstName, lastName, dod } = await store.get(getCasePath(caseId));
-  if (status === "draft" && firstName && lastName && dod) {
+  const caseSummary = await store.get(getCasePath(caseId));
+  if (caseSummary.status === "draft" && isReadyToActivate(caseSummary)) {
     await store.update(getCasePath(caseId), { status: "active" });
   }
 };
@@ -61,18 +64,27 @@ const createCase = {
   finalize: async (store, mutation, context) => {
     await assignCaseNumber(store, mutation, context);
     await activateCompleteDraft(store, mutation);
+    await flagPossibleDuplicates(store, mutation);
   },
 };
 
 export const caseHandlers = {
   createCase,
+  updateCase,
+  dismissDuplicate,
   updateVitals: {
     ...vitalsEdit,
     apply: async (store, mutation, context) => {
       await vitalsEdit.apply(store, mutation, context);
       if ("dod" in mutation.changedFields) await syncTemplateTasks(store, mutation, context);
     },
-    finalize: activateCompleteDraft,
+    finalize: async (store, mutation) => {
+      await activateCompleteDraft(store, mutation);
+      const { changedFields } = mutation;
+      if ("firstName" in changedFields || "lastName" in changedFields) {
+        await flagPossibleDuplicates(store, mutation);
+      }
+    },
   },
   updateDemographics: createCaseRecordHandler({
     title: "Demographics",

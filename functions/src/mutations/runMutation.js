@@ -3,7 +3,11 @@ import { logger } from "firebase-functions";
 import { isCaseClosed } from "../../../domain/caseStatus.js";
 import { applyMutation } from "../../../domain/mutations/applyMutation.js";
 import { createBufferedStore } from "../../../domain/mutations/bufferedStore.js";
-import { createRejection, MutationError } from "../../../domain/mutations/errors.js";
+import {
+  createCaseClosedRejection,
+  createRejection,
+  MutationError,
+} from "../../../domain/mutations/errors.js";
 import { getHandler } from "../../../domain/mutations/registry.js";
 import { getCasePath } from "../../../domain/paths.js";
 import { writeAuditEvent } from "./auditEvent.js";
@@ -15,12 +19,7 @@ const assertCaseIsWritable = async (store, handler, mutation) => {
   if (caseSummary?.orgId !== mutation.orgId) {
     throw createRejection("not-found", "This case does not exist in this organisation.");
   }
-  if (isCaseClosed(caseSummary) && !handler.allowsClosedCase) {
-    throw createRejection(
-      "case-closed",
-      "This case is closed. A director can reopen it in the office system.",
-    );
-  }
+  if (isCaseClosed(caseSummary) && !handler.allowsClosedCase) throw createCaseClosedRejection();
 };
 
 const assertTargetIsWritable = (target, handler, mutation) => {

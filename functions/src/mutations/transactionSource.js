@@ -15,7 +15,9 @@ export const createTransactionSource = async (firestore, transaction, preloadPat
       let query = COLLECTIONS[collection].isNested
         ? firestore.collectionGroup(collection)
         : firestore.collection(collection);
-      for (const [field, value] of Object.entries(filters)) query = query.where(field, "==", value);
+      for (const [field, value] of Object.entries(filters)) {
+        query = query.where(field, Array.isArray(value) ? "in" : "==", value);
+      }
       return (await transaction.get(query)).docs.map(decodeSnapshot);
     },
   };
