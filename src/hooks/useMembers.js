@@ -21,6 +21,9 @@ const selectNamesById = (members) =>
 
 const NO_NAMES = {};
 
+/** The directory by name, former staff included. */
+export const useMembers = () => useMembersQuery() ?? NO_MEMBERS;
+
 /** Current staff, by name. */
 export const useActiveMembers = () => useMembersQuery(selectActiveMembers) ?? NO_MEMBERS;
 
