@@ -2,46 +2,47 @@ const androidPreset = require("jest-expo/android/jest-preset");
 const iosPreset = require("jest-expo/ios/jest-preset");
 
 const SUPPORT = "<rootDir>/tests/support/jest";
+const SOURCE_FILE = ".*\\.(m?js|jsx|tsx?)$";
 
-// Packages that ship ES modules, JSX or Flow. Every other package loads untransformed.
-const ES_MODULE_PACKAGES = ["@noble/"];
-const NATIVE_PACKAGES = [
-  ...ES_MODULE_PACKAGES,
-  "react-native",
-  "@react-native",
-  "@react-navigation/",
-  "standard-navigation/",
-  "expo",
-  "@expo",
+// Prefixes of package names. A package in neither list is CommonJS and loads untransformed.
+const ES_MODULE_PACKAGES = [
   "@formatjs/",
+  "@noble/",
+  "@react-navigation/",
   "@shopify/flash-list/",
   "react-error-boundary/",
-  "firebase/",
-  "@firebase/",
+  "react-native-paper/",
+  "standard-navigation/",
 ];
+// These resolve to ES modules only under React Native's export conditions.
+const NATIVE_ES_MODULE_PACKAGES = ["@firebase/", "firebase/", "otpauth/"];
+const NATIVE_PACKAGES = ["@expo", "@react-native", "expo", "react-native"];
 
 const sharedOptions = {
   globalSetup: `${SUPPORT}/globalSetup.js`,
   modulePathIgnorePatterns: ["<rootDir>/(tmp|dist|\\.cache|functions/lib)/"],
 };
 
-function createTransformOptions({ packages, platform }) {
+function createTransformOptions(esModulePackages, platform) {
+  const babelOptions = { caller: { name: "metro", bundler: "jest", platform } };
   return {
+    // The first pattern that matches applies.
     transform: {
-      "\\.(m?js|jsx|tsx?)$": [
-        "babel-jest",
-        { caller: { name: "metro", bundler: "jest", platform } },
-      ],
       "\\.(png|jpg|ttf|otf)$": "jest-expo/src/preset/assetFileTransformer.js",
+      [`/node_modules/(${esModulePackages.join("|")})${SOURCE_FILE}`]: `${SUPPORT}/transformEsModule.cjs`,
+      [`/node_modules/${SOURCE_FILE}`]: [`${SUPPORT}/transformNativePackage.cjs`, babelOptions],
+      [SOURCE_FILE]: ["babel-jest", babelOptions],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${packages.join("|")})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...esModulePackages, ...NATIVE_PACKAGES].join("|")})`,
+    ],
   };
 }
 
 function createNodeProject(displayName, testMatch, options) {
   return {
     ...sharedOptions,
-    ...createTransformOptions({ packages: ES_MODULE_PACKAGES, platform: "ios" }),
+    ...createTransformOptions(ES_MODULE_PACKAGES, "ios"),
     displayName,
     testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
     testEnvironment: "node",
@@ -58,10 +59,10 @@ function createNativeProject(
   return {
     ...presetOptions,
     ...sharedOptions,
-    ...createTransformOptions({
-      packages: NATIVE_PACKAGES,
-      platform: preset.haste.defaultPlatform,
-    }),
+    ...createTransformOptions(
+      [...ES_MODULE_PACKAGES, ...NATIVE_ES_MODULE_PACKAGES],
+      preset.haste.defaultPlatform,
+    ),
     displayName,
     testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
     resolver: `${SUPPORT}/resolver.cjs`,
@@ -77,8 +78,10 @@ function createNativeProject(
 
 const flowOptions = {
   testEnvironment: `${SUPPORT}/FlowEnvironment.cjs`,
-  setupFilesAfterEnv: [`${SUPPORT}/setUpFlows.js`],
+  setupFilesAfterEnv: [`${SUPPORT}/setUpFlows.js`, `${SUPPORT}/silenceFirestore.js`],
 };
+
+const clientOptions = { setupFilesAfterEnv: [`${SUPPORT}/silenceFirestore.js`] };
 
 module.exports = {
   testTimeout: 60_000,
@@ -101,9 +104,11 @@ module.exports = {
       preset: androidPreset,
       ...flowOptions,
     }),
-    createNodeProject("rules", ["tests/rules/**/*.test.js"]),
+    createNodeProject("rules", ["tests/rules/**/*.test.js"], clientOptions),
     createNodeProject("functions", ["tests/functions/**/*.test.js"]),
-    createNodeProject("faults", ["tests/faults/**/*.test.js"]),
-    createNodeProject("browser", ["tests/browser/**/*.test.js"]),
+    createNodeProject("faults", ["tests/faults/**/*.test.js"], clientOptions),
+    createNodeProject("browser", ["tests/browser/**/*.test.js"], {
+      globalSetup: "<rootDir>/tests/browser/support/globalSetup.js",
+    }),
   ],
 };

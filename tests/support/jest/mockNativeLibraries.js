@@ -1,3 +1,4 @@
+import { Platform, ReactNativeVersion } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -21,3 +22,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 setUpTests();
+
+// The preset reports version 1000.0.0, for which React Navigation loads a deprecated module.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });

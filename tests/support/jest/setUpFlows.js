@@ -1,5 +1,12 @@
 import { configure } from "@testing-library/react-native";
-import XMLHttpRequest from "xhr2";
+import NodeXMLHttpRequest from "xhr2";
+
+// Firestore sends "" as the body of a GET. A phone ignores it, and xhr2 warns.
+class XMLHttpRequest extends NodeXMLHttpRequest {
+  send(body) {
+    super.send(body || undefined);
+  }
+}
 
 // The preset replaces the network with stubs, and flows talk to the emulators.
 Object.assign(globalThis, globalThis.nodeRuntime.networkGlobals, { XMLHttpRequest });
@@ -9,8 +16,11 @@ for (const name of ["firebase-admin/app", "firebase-admin/auth", "firebase-admin
   jest.doMock(name, () => globalThis.nodeRuntime.require(name));
 }
 
-// Firestore logs each lost connection as an error, and flows cut the network on purpose.
-require("firebase/firestore").setLogLevel("silent");
-
 // A function's first call starts a worker process in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Updates come from the network and SQLite at any moment, as on a phone, so act() cannot wrap
+// them. This is React's setting for such tests. Testing Library still wraps what a test does.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,42 @@
+export default {
+  id: "riviere",
+  name: "Maison funéraire Rivière",
+  country: "CA",
+  timeZone: "America/Toronto",
+  ancestryOptions: [
+    "Chinese",
+    "English",
+    "First Nations",
+    "French",
+    "Haitian",
+    "Inuit",
+    "Irish",
+    "Italian",
+    "Lebanese",
+    "Métis",
+    "Québécois",
+    "Scottish",
+    "Ukrainian",
+  ],
+  locations: ["Transfer van", "Cooler", "Preparation room", "Chapel", "Office safe", "Crematorium"],
+  crematoryLocations: ["Crematorium"],
+  caseTypes: [
+    { id: "burial", name: "Burial" },
+    { id: "cremation", name: "Cremation" },
+    { id: "pre-need", name: "Pre-need", isPreNeed: true },
+  ],
+  taskTemplates: [
+    {
+      id: "registration",
+      caseTypeIds: ["burial", "cremation"],
+      title: "Register the death",
+      dueDaysAfterDeath: 2,
+    },
+    {
+      id: "coroner",
+      caseTypeIds: ["cremation"],
+      title: "Get the coroner’s cremation certificate",
+      dueDaysAfterDeath: 3,
+    },
+  ],
+};
