@@ -1,0 +1,3 @@
+const TagConflictSheet = () => null;
+
+export default TagConflictSheet;
