@@ -1,21 +1,24 @@
 import { normalizeSearchText } from "../../domain/searchText.js";
 import { replaceRows } from "./replaceRows.js";
 
-const normalizeParts = (...parts) => normalizeSearchText(parts.filter(Boolean).join(" "));
-
 const toIndexRow = (caseSummary) => {
-  const { firstName, middleName, lastName, caseNumber, dod } = caseSummary;
+  const { firstName, middleName, lastName, suffix, caseNumber, dod } = caseSummary;
+  const searchedParts = [firstName, middleName, lastName, suffix, caseNumber].filter(Boolean);
   const createdTime = new Date(caseSummary.createdAt).toISOString();
   return {
     id: caseSummary.id,
     org_id: caseSummary.orgId,
     status: caseSummary.status,
     case_type: caseSummary.caseType ?? null,
+    last_name: normalizeSearchText(lastName),
+    first_name: normalizeSearchText(firstName),
     // A case without a date of death sorts by the day on which it was opened.
     sort_date: `${dod ?? createdTime.slice(0, 10)} ${createdTime}`,
-    sort_name: normalizeParts(lastName, firstName, middleName),
     updated_at: caseSummary.updatedAt,
-    search_text: normalizeParts(firstName, middleName, lastName, caseNumber),
+    service_at: caseSummary.serviceAt ?? null,
+    is_awaiting_reply: caseSummary.isAwaitingReply ? 1 : 0,
+    // The outer spaces let a search match the start or the end of any word.
+    search_text: ` ${normalizeSearchText(searchedParts.join(" "))} `,
   };
 };
 

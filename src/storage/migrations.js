@@ -39,15 +39,18 @@ export const USER_MIGRATIONS = [
     org_id TEXT NOT NULL,
     status TEXT NOT NULL,
     case_type TEXT,
+    last_name TEXT NOT NULL,
+    first_name TEXT NOT NULL,
     sort_date TEXT NOT NULL,
-    sort_name TEXT NOT NULL,
     updated_at INTEGER NOT NULL,
+    service_at INTEGER,
+    is_awaiting_reply INTEGER NOT NULL,
     search_text TEXT NOT NULL
   ) WITHOUT ROWID;
-  CREATE INDEX case_index_by_status ON case_index (org_id, status);
-  CREATE INDEX case_index_by_date ON case_index (org_id, sort_date);
-  CREATE INDEX case_index_by_name ON case_index (org_id, sort_name);
-  CREATE INDEX case_index_by_update ON case_index (org_id, updated_at);
+  CREATE INDEX case_index_by_date ON case_index (org_id, status, sort_date, id, case_type, search_text);
+  CREATE INDEX case_index_by_name ON case_index (org_id, status, last_name, first_name, id, case_type);
+  CREATE INDEX case_index_by_update ON case_index (org_id, status, updated_at, id, case_type);
+  CREATE INDEX case_index_by_service ON case_index (org_id, service_at) WHERE service_at IS NOT NULL;
 
   CREATE TABLE sync_markers (key TEXT PRIMARY KEY, org_id TEXT NOT NULL, value TEXT NOT NULL)
   `,

@@ -1,1 +1,7 @@
-export const caseListRoutes = {};
+import FamiliesWaitingScreen from "../../screens/cases/FamiliesWaitingScreen";
+import ServicesTodayScreen from "../../screens/cases/ServicesTodayScreen";
+
+export const caseListRoutes = {
+  FamiliesWaiting: FamiliesWaitingScreen,
+  ServicesToday: ServicesTodayScreen,
+};

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+
+import { getCareAlerts } from "../../../domain/intake";
+import { spacing } from "../../constants/theme";
+import { useOrganisation } from "../../hooks/useOrganisation";
+import AppText from "../common/AppText";
+import GroupedRow from "../common/GroupedRow";
+import Icon from "../common/Icon";
+import Pill from "../common/Pill";
+import ProgressMeter from "../common/ProgressMeter";
+import { getCaseFacts, getTaskProgress } from "./caseFacts";
+import CaseIdentity from "./CaseIdentity";
+import { getCaseLabel } from "./caseLabels";
+
+const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
+  const { colors } = useTheme();
+  const facts = getCaseFacts(caseRow, useOrganisation());
+  const alerts = getCareAlerts(caseRow);
+  const progress = getTaskProgress(caseRow);
+  const label = getCaseLabel(
+    caseRow,
+    detail,
+    ...alerts.map(({ title }) => title),
+    ...facts.map(({ text }) => text),
+    progress?.text,
+  );
+
+  return (
+    <View style={!isLast && styles.spaced}>
+      <GroupedRow {...rowProps} isFirst isLast label={label}>
+        <View style={styles.content}>
+          <CaseIdentity caseRow={caseRow} detail={detail} />
+          <View style={[styles.divider, { backgroundColor: colors.divider }]} />
+          {facts.map(({ icon, text }) => (
+            <View key={icon} style={styles.line}>
+              <Icon name={icon} size={18} />
+              <AppText variant="label" weight="regular" style={styles.fill}>
+                {text}
+              </AppText>
+            </View>
+          ))}
+          {alerts.length > 0 && (
+            <View style={styles.alerts}>
+              {alerts.map(({ id, icon, tone, title }) => (
+                <Pill key={id} icon={icon} tone={tone} label={title} />
+              ))}
+            </View>
+          )}
+          {progress && (
+            <View style={styles.line}>
+              <ProgressMeter
+                value={progress.doneCount}
+                total={progress.totalCount}
+                label="Tasks done"
+                style={styles.fill}
+              />
+              <AppText variant="caption" color="textSecondary">
+                {progress.text}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </GroupedRow>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  spaced: { paddingBottom: spacing.md },
+  content: { flex: 1, gap: 10 },
+  divider: { height: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  fill: { flex: 1 },
+  alerts: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+});
+
+export default CaseCard;

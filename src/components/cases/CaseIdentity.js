@@ -1,0 +1,62 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { formatPersonName } from "../../../domain/personName";
+import { spacing } from "../../constants/theme";
+import AppText from "../common/AppText";
+import Avatar from "../common/Avatar";
+import CountBadge from "../common/CountBadge";
+import { formatCaseCaption, formatUnreadNotes } from "./caseLabels";
+import CaseStatusPill from "./CaseStatusPill";
+
+// Widths in points at the default text size. The name keeps its room as they run out.
+const MIN_WIDTH_WITH_AVATAR = 350;
+const MIN_WIDTH_WITH_SIDE_PILL = 280;
+
+/** The avatar, name, unread badge, caption and status that a row and a card share. */
+const CaseIdentity = ({ caseRow, detail }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const hasSidePill = scaledWidth >= MIN_WIDTH_WITH_SIDE_PILL;
+  const { status, syncState, unreadNoteCount } = caseRow;
+  const name = formatPersonName(caseRow);
+  const pill = <CaseStatusPill status={status} syncState={syncState} />;
+
+  return (
+    <View style={styles.identity}>
+      {scaledWidth >= MIN_WIDTH_WITH_AVATAR && <Avatar name={name} />}
+      <View style={styles.text}>
+        <View style={styles.nameRow}>
+          <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
+            {name}
+          </AppText>
+          <CountBadge count={unreadNoteCount} label={formatUnreadNotes(unreadNoteCount)} />
+        </View>
+        <AppText
+          variant="caption"
+          color={syncState === "failed" ? "error" : "textSecondary"}
+          numberOfLines={2}
+        >
+          {formatCaseCaption(caseRow, detail)}
+        </AppText>
+        {!hasSidePill && <View style={styles.lowerPill}>{pill}</View>}
+      </View>
+      {hasSidePill && pill}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  identity: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  text: { flex: 1, marginRight: -spacing.sm },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  name: { flexShrink: 1 },
+  lowerPill: { alignItems: "flex-start", marginTop: spacing.xs },
+});
+
+export default CaseIdentity;

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { STATUS_FILTER_OPTIONS, toggleFilterValue } from "../../../domain/caseListView";
+import { spacing } from "../../constants/theme";
+import ChoiceChip from "../common/ChoiceChip";
+import IconAction from "../common/IconAction";
+import CaseViewSheet from "./CaseViewSheet";
+
+const LAYOUT_SWITCHES = {
+  list: { nextLayout: "card", icon: "view-agenda-outline", label: "Show as cards" },
+  card: { nextLayout: "list", icon: "format-list-bulleted", label: "Show as list" },
+};
+
+const CaseListControls = ({ view, onChange }) => {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { statusFilter, caseTypeFilter, layout } = view;
+  const { nextLayout, ...layoutAction } = LAYOUT_SWITCHES[layout];
+  return (
+    <View style={styles.controls}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {STATUS_FILTER_OPTIONS.map(({ value, label }) => (
+          <ChoiceChip
+            key={value}
+            label={label}
+            isSelected={statusFilter.includes(value)}
+            onPress={() => onChange({ statusFilter: toggleFilterValue(statusFilter, value) })}
+          />
+        ))}
+      </ScrollView>
+      <IconAction
+        icon="sort"
+        label="Sort and filter"
+        variant={caseTypeFilter.length > 0 ? "tonal" : "plain"}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <IconAction {...layoutAction} onPress={() => onChange({ layout: nextLayout })} />
+      <CaseViewSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        view={view}
+        onChange={onChange}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: spacing.sm,
+    marginRight: -10,
+    marginBottom: -spacing.md,
+  },
+  chips: { gap: spacing.sm },
+});
+
+export default CaseListControls;

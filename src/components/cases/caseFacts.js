@@ -1,0 +1,40 @@
+import { formatAge, getAge } from "../../../domain/age";
+import { formatShortCalendarDate, isCalendarDate } from "../../../domain/calendarDate";
+import { formatShortZonedDateTime } from "../../../domain/zonedTime";
+
+const formatDeath = ({ dob, dod }) => {
+  const text = `Died ${formatShortCalendarDate(dod)}`;
+  const age = getAge(dob, dod);
+  if (!age) return text;
+  return `${text}, aged ${age.unit === "year" ? age.count : formatAge(dob, dod).toLowerCase()}`;
+};
+
+export const formatCaseDates = (caseRow, caseTypes) => {
+  if (caseRow.dod) return formatDeath(caseRow);
+  const caseType = caseTypes.find(({ id }) => id === caseRow.caseType);
+  if (!caseType?.isPreNeed) return "Date of death not recorded";
+  return isCalendarDate(caseRow.dob)
+    ? `${caseType.name}, born ${formatShortCalendarDate(caseRow.dob)}`
+    : caseType.name;
+};
+
+/** The lines of a case's card, as `[{ icon, text }]`. */
+export const getCaseFacts = (caseRow, { caseTypes, timeZone }) =>
+  [
+    { icon: "calendar-outline", text: formatCaseDates(caseRow, caseTypes) },
+    { icon: "map-marker-outline", text: caseRow.location },
+    {
+      icon: "candle",
+      text: caseRow.serviceAt && `Service ${formatShortZonedDateTime(caseRow.serviceAt, timeZone)}`,
+    },
+  ].filter(({ text }) => text);
+
+/** Returns `{ doneCount, totalCount, text }`, or null for a case without tasks. */
+export const getTaskProgress = ({ taskStatuses }) => {
+  const statuses = Object.values(taskStatuses ?? {});
+  const totalCount = statuses.length;
+  if (totalCount === 0) return null;
+  const doneCount = statuses.filter((status) => status === "done").length;
+  const text = `${doneCount} of ${totalCount} ${totalCount === 1 ? "task" : "tasks"}`;
+  return { doneCount, totalCount, text };
+};

@@ -1,0 +1,32 @@
+import { formatPersonName } from "../../../domain/personName";
+
+export const STATUS_PILLS = {
+  draft: { label: "Draft", icon: "pencil-outline", tone: "neutral" },
+  active: { label: "Active", icon: "check-circle-outline", tone: "success" },
+  pending: { label: "Pending", icon: "clock-outline", tone: "warning" },
+  closed: { label: "Closed", icon: "lock-outline", tone: "neutral" },
+};
+
+const SYNC_LABELS = { waiting: "Waiting to sync", failed: "Not synced" };
+
+const joinLabels = (labels, separator) => labels.filter(Boolean).join(separator);
+
+export const formatUnreadNotes = (count) => `${count} unread ${count === 1 ? "note" : "notes"}`;
+
+/** Returns "2027-0014 · Dana Whitlock". The sync state stands in for a number not yet assigned. */
+export const formatCaseCaption = ({ caseNumber, syncState }, detail) =>
+  joinLabels([caseNumber ?? SYNC_LABELS[syncState], detail], " · ");
+
+/** The accessible name of a case's row or card. It starts with the decedent's name. */
+export const getCaseLabel = (caseRow, ...details) =>
+  joinLabels(
+    [
+      formatPersonName(caseRow),
+      STATUS_PILLS[caseRow.status].label,
+      caseRow.caseNumber,
+      SYNC_LABELS[caseRow.syncState],
+      caseRow.unreadNoteCount > 0 && formatUnreadNotes(caseRow.unreadNoteCount),
+      ...details,
+    ],
+    ", ",
+  );

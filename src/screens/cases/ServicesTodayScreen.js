@@ -1,0 +1,28 @@
+import { formatZonedTime } from "../../../domain/zonedTime";
+import TodayCaseList from "../../components/cases/TodayCaseList";
+import { useOrganisation } from "../../hooks/useOrganisation";
+import { useCasesWithServiceToday } from "../../hooks/useToday";
+
+const EMPTY_STATE = {
+  icon: "candle",
+  title: "No services today",
+  message: "A service appears here on its day, once its time is entered in Service Details.",
+};
+
+const ServicesTodayScreen = () => {
+  const { timeZone } = useOrganisation();
+  const formatService = ({ serviceAt, serviceLocation }) =>
+    [formatZonedTime(serviceAt, timeZone), serviceLocation].filter(Boolean).join(" · ");
+
+  return (
+    <TodayCaseList
+      title="Services today"
+      caseRows={useCasesWithServiceToday()}
+      tab="service"
+      getDetail={formatService}
+      emptyState={EMPTY_STATE}
+    />
+  );
+};
+
+export default ServicesTodayScreen;

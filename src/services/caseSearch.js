@@ -1,0 +1,72 @@
+import Fuse from "fuse.js";
+
+import { ALL_CASE_STATUSES } from "../../domain/caseListView.js";
+import { normalizeSearchText } from "../../domain/searchText.js";
+import { CASE_PAGE_SIZE } from "./caseList.js";
+import { getPlaceholders, queryCaseRows, readCaseRows } from "./caseRows.js";
+
+const MAX_WORD_COUNT = 8;
+const MAX_BIGRAM_COUNT = 32;
+// fuse.js runs on the JavaScript thread, so it sees only this many candidates.
+const MAX_CANDIDATE_COUNT = 40;
+// 0.4 allows two wrong letters in five, which is what two swapped letters cost.
+const FUSE_OPTIONS = { keys: ["search_text"], threshold: 0.4, ignoreLocation: true };
+
+// instr, unlike LIKE, has no wildcards: "%" and "_" are text.
+const CONTAINS = "(instr(search_text, ?) > 0)";
+const OPEN_THEN_LATEST = "status = 'closed', sort_date DESC";
+
+const joinContains = (fragments, operator) => fragments.map(() => CONTAINS).join(operator);
+
+export const getSearchWords = (text) =>
+  normalizeSearchText(text).split(" ").filter(Boolean).slice(0, MAX_WORD_COUNT);
+
+/** A name that starts with a typed word ranks above one that only contains it. */
+const listExactMatches = (session, { orgId, statuses, words, limit }) =>
+  queryCaseRows(
+    session,
+    `SELECT id FROM case_index
+     WHERE org_id = ? AND status IN (${getPlaceholders(statuses)})
+       AND ${joinContains(words, " AND ")}
+     ORDER BY ${joinContains(words, " + ")} DESC, ${OPEN_THEN_LATEST} LIMIT ?`,
+    [orgId, ...statuses, ...words, ...words.map((word) => ` ${word}`), limit],
+  );
+
+const getBigrams = (word) => {
+  const letters = [...` ${word} `];
+  return letters.slice(1).map((letter, index) => letters[index] + letter);
+};
+
+/** The cases that share the most letter pairs with `words`, wherever the typo is. */
+const listCandidates = ({ database }, { orgId, statuses, words }) => {
+  const bigrams = [...new Set(words.flatMap(getBigrams))].slice(0, MAX_BIGRAM_COUNT);
+  return database.all(
+    `SELECT id, search_text FROM case_index
+     WHERE org_id = ? AND status IN (${getPlaceholders(statuses)})
+     ORDER BY ${joinContains(bigrams, " + ")} DESC, ${OPEN_THEN_LATEST} LIMIT ?`,
+    [orgId, ...statuses, ...bigrams, MAX_CANDIDATE_COUNT],
+  );
+};
+
+const listNearMatches = async (session, search) => {
+  const fuse = new Fuse(await listCandidates(session, search), FUSE_OPTIONS);
+  const results = fuse.search({ $and: search.words.map((word) => ({ search_text: word })) });
+  return readCaseRows(
+    session,
+    results.slice(0, search.limit).map(({ item }) => item.id),
+  );
+};
+
+/**
+ * Returns the cases whose name or number holds every word of `text`, in any order. When there is
+ * none it returns similar ones, with `isApproximate`. `text` has at least one word.
+ */
+export const searchCases = async (
+  session,
+  { orgId, text, statuses = ALL_CASE_STATUSES, limit = CASE_PAGE_SIZE },
+) => {
+  const search = { orgId, statuses, words: getSearchWords(text), limit };
+  const cases = await listExactMatches(session, search);
+  if (cases.length > 0) return { cases, isApproximate: false };
+  return { cases: await listNearMatches(session, search), isApproximate: true };
+};
