@@ -1,1 +1,107 @@
-export const taskHandlers = {};
+import { z } from "zod";
+
+import { getMemberPath } from "../../paths.js";
+import { getCaseTargetPath, getTaskTargetPath } from "../../targetPath.js";
+import { getTaskPath, isTaskDone, NEW_TASK_VALUES, taskRecord } from "../../task.js";
+import { idSchema } from "../envelope.js";
+import { createRejection, parseOrReject } from "../errors.js";
+import { notifyMembers } from "../notifications.js";
+import { mergeRecordEdit, parseRecordChanges, validateRecordEdit } from "../recordEdits.js";
+import { writeTask } from "../taskWrites.js";
+
+const MAX_EXCERPT_LENGTH = 140;
+
+const getPath = ({ orgId, caseId, documentId }) =>
+  getTaskPath({ orgId, caseId, taskId: documentId });
+
+const createMissingTaskRejection = () =>
+  createRejection("not-found", "This task has been deleted.");
+
+/** The record accepts an assignee from `activeMembers`; only the requested one needs reading. */
+const addAssigneeToContext = async (store, { orgId, changedFields }, context) => {
+  const { data: assigneeId } = idSchema.safeParse(changedFields.assigneeId);
+  const member = assigneeId && (await store.get(getMemberPath(orgId, assigneeId)));
+  return { ...context, activeMembers: member?.isActive ? [member] : [] };
+};
+
+// The first person to complete a task keeps the credit when a second does the same.
+const stampCompletion = (task, { author, time }) => {
+  if (!isTaskDone(task)) return { ...task, completedAt: null, completedBy: null };
+  return task.completedAt ? task : { ...task, completedAt: time, completedBy: author.id };
+};
+
+const notifyNewAssignee = async (store, mutation, context) => {
+  const { caseId, documentId } = mutation;
+  const { assigneeId, title } = await store.get(getPath(mutation));
+  if (assigneeId === context.previousDocument?.assigneeId) return;
+  await notifyMembers(store, mutation, context, [assigneeId], {
+    kind: "task",
+    targetPath: caseId ? getCaseTargetPath(caseId, "tasks") : getTaskTargetPath(documentId),
+    excerpt: [...title].slice(0, MAX_EXCERPT_LENGTH).join(""),
+  });
+};
+
+const createTask = {
+  title: "New task",
+  record: taskRecord,
+  isCreation: true,
+  isCaseOptional: true,
+  getPath,
+  validate: async (store, mutation, context) =>
+    parseRecordChanges(
+      taskRecord,
+      { ...NEW_TASK_VALUES, ...mutation.changedFields },
+      {},
+      await addAssigneeToContext(store, mutation, context),
+    ),
+  apply: async (store, mutation, context) => {
+    const { orgId, caseId, authorId, changedFields } = mutation;
+    if (await store.get(getPath(mutation))) return;
+    const task = {
+      ...NEW_TASK_VALUES,
+      ...changedFields,
+      orgId,
+      caseId,
+      createdBy: authorId,
+      createdAt: context.time,
+    };
+    await writeTask(store, getPath(mutation), stampCompletion(task, context));
+  },
+  finalize: notifyNewAssignee,
+};
+
+const updateTask = {
+  title: "Task",
+  record: taskRecord,
+  isCaseOptional: true,
+  getPath,
+  validate: async (store, mutation, context) => {
+    const task = await store.get(getPath(mutation));
+    if (!task || task.isDeleted) throw createMissingTaskRejection();
+    const recordContext = await addAssigneeToContext(store, mutation, context);
+    return validateRecordEdit(taskRecord, task, mutation, recordContext);
+  },
+  apply: async (store, mutation, context) => {
+    const task = await store.get(getPath(mutation));
+    if (!task) return;
+    const editedTask = mergeRecordEdit(task, mutation.changedFields, context);
+    await writeTask(store, task.path, stampCompletion(editedTask, context));
+  },
+  finalize: notifyNewAssignee,
+};
+
+const deleteTask = {
+  title: "Task deleted",
+  isCaseOptional: true,
+  getPath,
+  validate: async (store, mutation) => {
+    if (!(await store.get(getPath(mutation)))) throw createMissingTaskRejection();
+    return parseOrReject(z.strictObject({}), mutation.changedFields);
+  },
+  apply: async (store, mutation) => {
+    const task = await store.get(getPath(mutation));
+    if (task) await writeTask(store, task.path, { ...task, isDeleted: true });
+  },
+};
+
+export const taskHandlers = { createTask, updateTask, deleteTask };
