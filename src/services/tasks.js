@@ -1,0 +1,63 @@
+import { OPEN_CASE_STATUSES } from "../../domain/caseStatus.js";
+import { queryDocuments } from "../storage/documents.js";
+import { addCaseNames } from "./caseNames.js";
+
+// General tasks and those of open cases. Starting from the open cases keeps the cost independent
+// of how many are closed. A null `assigneeId` matches every task.
+const WORKABLE_TASKS = `
+  SELECT data FROM (
+    SELECT documents.* FROM case_index
+    CROSS JOIN documents INDEXED BY documents_by_case ON case_id = case_index.id
+    WHERE case_index.org_id = ? AND status IN (SELECT value FROM json_each(?))
+    UNION ALL
+    SELECT * FROM documents INDEXED BY documents_by_case WHERE case_id IS NULL AND org_id = ?
+  )
+  WHERE collection = 'tasks' AND NOT is_deleted
+    AND (? IS NULL OR json_extract(data, '$.assigneeId') = ?)`;
+
+const getFilterParams = ({ orgId, assigneeId = null }) => [
+  orgId,
+  JSON.stringify(OPEN_CASE_STATUSES),
+  orgId,
+  assigneeId,
+  assigneeId,
+];
+
+/** Each task has a `caseName`. `filter` is `{ orgId, assigneeId? }`. */
+export const listUnfinishedTasks = async ({ database }, filter) => {
+  const sql = `${WORKABLE_TASKS} AND is_open`;
+  return addCaseNames(database, await queryDocuments(database, sql, getFilterParams(filter)));
+};
+
+/** The `limit` most recently completed tasks. */
+export const listDoneTasks = async ({ database }, filter, limit) => {
+  const tasks = await queryDocuments(
+    database,
+    `${WORKABLE_TASKS} AND NOT is_open ORDER BY json_extract(data, '$.completedAt') DESC LIMIT ?`,
+    [...getFilterParams(filter), limit],
+  );
+  return addCaseNames(database, tasks);
+};
+
+const getAddress = ({ orgId, caseId, id }) => ({ orgId, caseId: caseId ?? null, documentId: id });
+
+export const createTask = (session, { orgId, caseId, changedFields }) =>
+  session.queue.enqueue({
+    mutationType: "createTask",
+    ...getAddress({ orgId, caseId, id: session.createId() }),
+    changedFields,
+  });
+
+export const updateTask = (session, task, { changedFields, baseValues }) =>
+  session.queue.enqueue({
+    mutationType: "updateTask",
+    ...getAddress(task),
+    changedFields,
+    baseValues,
+  });
+
+export const setTaskStatus = (session, task, status) =>
+  updateTask(session, task, { changedFields: { status }, baseValues: { status: task.status } });
+
+export const deleteTask = (session, task) =>
+  session.queue.enqueue({ mutationType: "deleteTask", ...getAddress(task), changedFields: {} });
