@@ -1,3 +1,4 @@
+import { getMemberName } from "./memberName.js";
 import { getCaseChildPath, getOrganisationPath } from "./paths.js";
 import { defineRecord } from "./records/defineRecord.js";
 import { createDateTimeField, createSelectField, createTextField } from "./records/fields.js";
@@ -44,7 +45,7 @@ const formatDueAt = (dueAt, context) => {
   return time ? dueAtField.format(dueAt, context) : date;
 };
 
-/** Its context adds `activeMembers` to choose an assignee, and `memberNames` to format one. */
+/** Its context also has `members`, the staff directory. */
 export const taskRecord = defineRecord({
   sections: [
     {
@@ -61,9 +62,11 @@ export const taskRecord = defineRecord({
           name: "assigneeId",
           label: "Assigned to",
           icon: "account-outline",
-          options: ({ activeMembers = [] }) =>
-            activeMembers.map(({ id, displayName }) => ({ value: id, label: displayName })),
-          format: (userId, { memberNames }) => memberNames?.[userId] ?? "A coworker",
+          options: ({ members }) =>
+            members
+              .filter(({ isActive }) => isActive)
+              .map(({ id, displayName }) => ({ value: id, label: displayName })),
+          format: (userId, { members }) => getMemberName(members, userId),
         }),
         createSelectField({
           name: "status",

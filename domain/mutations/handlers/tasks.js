@@ -1,10 +1,9 @@
 import { z } from "zod";
 
-import { getMemberPath } from "../../paths.js";
 import { getCaseTargetPath, getTaskTargetPath } from "../../targetPath.js";
 import { getTaskPath, isTaskDone, NEW_TASK_VALUES, taskRecord } from "../../task.js";
-import { idSchema } from "../envelope.js";
 import { createRejection, parseOrReject } from "../errors.js";
+import { readMembers } from "../members.js";
 import { notifyMembers } from "../notifications.js";
 import { mergeRecordEdit, parseRecordChanges, validateRecordEdit } from "../recordEdits.js";
 import { writeTask } from "../taskWrites.js";
@@ -17,12 +16,10 @@ const getPath = ({ orgId, caseId, documentId }) =>
 const createMissingTaskRejection = () =>
   createRejection("not-found", "This task has been deleted.");
 
-/** The record accepts an assignee from `activeMembers`; only the requested one needs reading. */
-const addAssigneeToContext = async (store, { orgId, changedFields }, context) => {
-  const { data: assigneeId } = idSchema.safeParse(changedFields.assigneeId);
-  const member = assigneeId && (await store.get(getMemberPath(orgId, assigneeId)));
-  return { ...context, activeMembers: member?.isActive ? [member] : [] };
-};
+const addAssigneeToContext = async (store, { orgId, changedFields }, context) => ({
+  ...context,
+  members: await readMembers(store, orgId, [changedFields.assigneeId]),
+});
 
 // The first person to complete a task keeps the credit when a second does the same.
 const stampCompletion = (task, { author, time }) => {
