@@ -31,13 +31,10 @@ const AlertBanner = ({
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(". "));
 
   return (
-    <View
-      role={isAnnounced ? "alert" : undefined}
-      style={[styles.banner, { backgroundColor: colors[container] }, style]}
-    >
+    <View style={[styles.banner, { backgroundColor: colors[container] }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View accessible role={isAnnounced ? "alert" : undefined} style={styles.text}>
           {Boolean(title) && (
             <AppText weight="semibold" color={foreground}>
               {title}
@@ -62,6 +59,7 @@ const AlertBanner = ({
       {onDismiss && (
         <IconAction
           icon="close"
+          iconSize={20}
           label="Dismiss"
           color={foreground}
           onPress={onDismiss}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { getInitials } from "../../../domain/personName";
 import { radius, tones } from "../../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
-import getInitials from "./getInitials";
 
 const HEADER_COLORS = { foreground: "onHeader", container: "headerControl" };
 

@@ -52,10 +52,11 @@ const OpenSheet = ({
   useAnnouncement(label);
 
   return (
-    <View aria-hidden={isCovered} style={styles.layer}>
+    <View aria-hidden={isCovered} pointerEvents="box-none" style={styles.layer}>
       {hasBackdrop && <Backdrop onPress={closeSheet} />}
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.layer, { paddingTop: insets.top + spacing.xl }]}
       >
@@ -113,7 +114,7 @@ const SHEET_PADDING = 20;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  layer: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  layer: { flex: 1, justifyContent: "flex-end" },
   column: { ...columnStyle, flexShrink: 1 },
   tall: { flexGrow: 1 },
   sheet: {

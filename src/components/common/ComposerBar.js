@@ -35,6 +35,7 @@ const ComposerBar = ({
           <IconAction
             variant="primary"
             icon="send"
+            iconSize={20}
             label={sendLabel}
             isDisabled={isSendDisabled}
             onPress={() => onSend()}

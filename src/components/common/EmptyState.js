@@ -38,12 +38,12 @@ const EmptyState = ({
         role="heading"
         variant={isCompact ? "rowTitle" : "heading"}
         isCentered
-        style={styles.text}
+        style={styles.title}
       >
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color="textSecondary" isCentered style={styles.text}>
+        <AppText color="textSecondary" isCentered style={styles.message}>
           {message}
         </AppText>
       )}
@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radius.full,
   },
-  text: { maxWidth: 300 },
+  title: { maxWidth: 250 },
+  message: { maxWidth: 290 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });
 

@@ -3,7 +3,7 @@ import useAnnouncement from "./useAnnouncement";
 
 const ErrorState = ({
   title = "This could not be loaded",
-  message = "Your saved entries are safe. Please try again.",
+  message = "Everything you saved is safe.",
   onRetry,
   isCompact,
 }) => {

@@ -9,7 +9,13 @@ const CenteredTitleRow = ({ title, onBack, onClose, actions }) => (
   <View style={styles.centeredRow}>
     <View style={styles.side}>
       {onBack && (
-        <IconAction variant="header" icon="chevron-left" label="Back" onPress={() => onBack()} />
+        <IconAction
+          variant="header"
+          icon="chevron-left"
+          iconSize={30}
+          label="Back"
+          onPress={() => onBack()}
+        />
       )}
       {onClose && (
         <IconAction variant="header" icon="close" label="Close" onPress={() => onClose()} />

@@ -16,6 +16,7 @@ const IconAction = ({
   label,
   variant = "plain",
   color,
+  iconSize = 24,
   isDisabled,
   style,
   ...touchableProps
@@ -34,7 +35,7 @@ const IconAction = ({
       ]}
       {...touchableProps}
     >
-      <Icon name={icon} size={container ? 22 : 24} color={color ?? foreground} />
+      <Icon name={icon} size={iconSize} color={color ?? foreground} />
     </Touchable>
   );
 };

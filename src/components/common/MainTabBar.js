@@ -33,7 +33,7 @@ const MainTabBar = (tabBarProps) => {
                 </View>
                 <AppText
                   variant="chip"
-                  weight={isSelected ? "semibold" : "medium"}
+
                   color={color}
                   numberOfLines={1}
                   adjustsFontSizeToFit
@@ -54,11 +54,11 @@ const MainTabBar = (tabBarProps) => {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tabs: { ...columnStyle, flexDirection: "row", paddingHorizontal: spacing.xs },
-  // The basis is a share of the free width, with a floor that fits the longest label.
+  // Tabs are equal where they fit; on a narrow phone the longest label takes the spare width.
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: "19%",
     minHeight: 56,
     alignItems: "center",
     justifyContent: "center",

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
-const BAR_HEIGHT = 3;
+const BAR_HEIGHT = 2;
 
 /** Overlays the top edge of the content that follows it, so that appearing shifts no layout. */
 const RefreshBar = ({ isVisible = true }) => {
@@ -22,7 +22,7 @@ const RefreshBar = ({ isVisible = true }) => {
 
 const styles = StyleSheet.create({
   container: { height: BAR_HEIGHT, marginBottom: -BAR_HEIGHT, zIndex: 1 },
-  bar: { height: BAR_HEIGHT },
+  bar: { height: BAR_HEIGHT, backgroundColor: "transparent", opacity: 0.6 },
 });
 
 export default RefreshBar;

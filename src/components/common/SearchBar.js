@@ -24,7 +24,12 @@ const SearchBar = ({ value, onChangeText, placeholder, isOnHeader = true, ...inp
         {...inputProps}
       />
       {Boolean(value) && (
-        <IconAction icon="close" label="Clear search" onPress={() => onChangeText("")} />
+        <IconAction
+          icon="close"
+          iconSize={20}
+          label="Clear search"
+          onPress={() => onChangeText("")}
+        />
       )}
     </View>
   );

@@ -42,7 +42,12 @@ const SelectField = ({
           <Icon name={icon} size={20} />
         </Touchable>
         {onClear && Boolean(value) && (
-          <IconAction icon="close" label={`Clear ${label}`} onPress={() => onClear()} />
+          <IconAction
+            icon="close"
+            iconSize={20}
+            label={`Clear ${label}`}
+            onPress={() => onClear()}
+          />
         )}
       </InputBox>
     </FieldFrame>

@@ -7,9 +7,9 @@ const ICONS = {
 
 const SelectionMark = ({ type, isChecked }) =>
   isChecked ? (
-    <Icon name={ICONS[type].checked} size={24} color="primary" />
+    <Icon name={ICONS[type].checked} color="primary" />
   ) : (
-    <Icon name={ICONS[type].unchecked} size={24} />
+    <Icon name={ICONS[type].unchecked} />
   );
 
 export default SelectionMark;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -30,9 +31,9 @@ const ToastCard = ({ tone, title, message, action, onHide }) => {
 
   return (
     <View style={styles.column}>
-      <View role="alert" style={[styles.card, { backgroundColor: colors.inverseSurface }]}>
+      <View style={[styles.card, { backgroundColor: colors.inverseSurface }]}>
         <Avatar icon={TONE_ICONS[tone]} tone={tone} size={30} />
-        <View style={styles.text}>
+        <View accessible role="alert" style={styles.text}>
           {Boolean(title) && (
             <AppText variant="label" color="inverseOnSurface">
               {title}
@@ -64,15 +65,22 @@ const TOAST_CONFIG = {
   notice: ({ isVisible, hide, props }) => isVisible && <ToastCard {...props} onHide={hide} />,
 };
 
+// The library's own keyboard avoidance works on iOS only.
 const ToastHost = () => {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="notice"
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
-    />
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
   );
 };
 

@@ -47,7 +47,7 @@ const TopTabBar = (tabBarProps) => {
             {...touchableProps}
           >
             <AppText
-              weight={isSelected ? "semibold" : "medium"}
+              weight="medium"
               color={isSelected ? "primary" : "textSecondary"}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
