@@ -46,7 +46,15 @@ function restrictPackages(files, group, message) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["**/.expo/", ".cache/", "**/dist/", "tmp/", "functions/lib/", "android/", "ios/"]),
+  globalIgnores([
+    "**/.expo/",
+    "**/.cache/",
+    "**/dist/",
+    "tmp/",
+    "functions/lib/",
+    "android/",
+    "ios/",
+  ]),
   expoConfig,
   {
     languageOptions: { ecmaVersion: "latest" },

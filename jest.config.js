@@ -88,7 +88,7 @@ module.exports = {
   maxWorkers: 2,
   projects: [
     createNodeProject("unit", [
-      "{domain,functions/src,scripts,dev,bench}/**/*.test.js",
+      "{domain,functions/src,scripts,dev,bench,tests/support}/**/*.test.js",
       "src/{storage,sync,services,constants}/**/*.test.js",
     ]),
     createNativeProject(
