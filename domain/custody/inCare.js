@@ -1,0 +1,57 @@
+import { normalizeSearchText } from "../searchText.js";
+import { getSubjectKey } from "./tags.js";
+
+const MINUTE_MS = 60_000;
+const DURATION_UNITS = [
+  { name: "day", ms: 24 * 60 * MINUTE_MS },
+  { name: "hour", ms: 60 * MINUTE_MS },
+  { name: "minute", ms: MINUTE_MS },
+];
+
+/** Returns the whole units of the largest unit that fits: "2 days", "1 hour". */
+export const formatDuration = (durationMs) => {
+  const unit = DURATION_UNITS.find(({ ms }) => durationMs >= ms);
+  if (!unit) return "Just now";
+  const count = Math.floor(durationMs / unit.ms);
+  return `${count} ${unit.name}${count === 1 ? "" : "s"}`;
+};
+
+const groupBy = (items, getKey) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+};
+
+const listNamesakeGroups = (people) => {
+  const cases = [...new Map(people.map(({ caseSummary }) => [caseSummary.id, caseSummary])).values()];
+  const casesByLastName = groupBy(cases, ({ lastName }) => normalizeSearchText(lastName));
+  return [...casesByLastName.values()].filter((namesakes) => namesakes.length > 1);
+};
+
+/**
+ * Takes `[{ tag, caseSummary }]` for the tags in care, and leaves out items. Returns
+ * `locations`, `[{ name, people }]` in the order of `locationOrder` with the longest stay first,
+ * and `namesakeGroups`, the lists of cases that share a last name.
+ */
+export const summarizeCare = (tagsInCare, locationOrder) => {
+  const decedentTags = tagsInCare.filter(
+    ({ tag, caseSummary }) => caseSummary && tag.kind === "decedent",
+  );
+  const tagsBySubject = groupBy(decedentTags, ({ tag }) => `${tag.caseId}/${getSubjectKey(tag)}`);
+  const subjects = [...tagsBySubject.values()].map(([firstTag]) => firstTag);
+  const namesakeGroups = listNamesakeGroups(subjects);
+  const namesakeIds = new Set(namesakeGroups.flat().map(({ id }) => id));
+  const people = subjects
+    .map((subject) => ({ ...subject, hasNamesake: namesakeIds.has(subject.caseSummary.id) }))
+    .sort((first, second) => first.tag.locationSinceAt - second.tag.locationSinceAt);
+
+  const peopleByLocation = groupBy(people, ({ tag }) => tag.lastLocation);
+  const locations = [...new Set([...locationOrder, ...peopleByLocation.keys()])]
+    .filter((name) => peopleByLocation.has(name))
+    .map((name) => ({ name, people: peopleByLocation.get(name) }));
+  return { locations, namesakeGroups };
+};

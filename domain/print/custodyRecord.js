@@ -1,0 +1,97 @@
+import { formatCaseReference, formatLifeDates, joinDetails } from "../custody/caseText.js";
+import { describeTag, describeWhereabouts } from "../custody/tags.js";
+import { buildTimeline } from "../custody/timeline.js";
+import { formatLegalName } from "../personName.js";
+import { formatZoned, formatZonedTime } from "../zonedTime.js";
+import { html } from "./html.js";
+import { renderPage, renderSignatureLines } from "./page.js";
+
+const SYNC_NOTES = { waiting: "Not yet synced", failed: "Not accepted by the office system" };
+
+const STYLES = `
+  .history { font-size: 9pt; }
+  .time { width: 14%; }
+  .action { width: 36%; }
+  .voided { text-decoration: line-through; }
+  .detail { color: #5b6472; font-size: 8.5pt; white-space: pre-wrap; }
+`;
+
+const renderTagRow = (tag) =>
+  html`<tr>
+    <td>${tag.code}</td>
+    <td>${joinDetails([describeTag(tag), tag.discNumber && `Disc ${tag.discNumber}`])}</td>
+    <td>${describeWhereabouts(tag)}</td>
+  </tr>`;
+
+const renderEntryRow = ({ event, action, details, from, to, isVoided }, memberNames, timeZone) => {
+  const textClass = isVoided ? "voided" : "";
+  const status = joinDetails([isVoided && "Voided", SYNC_NOTES[event.syncState]]);
+  return html`<tr>
+    <td>
+      <p>${formatZoned(event.at, timeZone, "MMM d, yyyy")}</p>
+      <p class="detail">${formatZonedTime(event.at, timeZone)}</p>
+    </td>
+    <td>
+      <p class="${textClass}">${action}</p>
+      <p class="detail">${joinDetails(details)}</p>
+      <strong>${status}</strong>
+    </td>
+    <td class="${textClass}">${from}</td>
+    <td class="${textClass}">${to}</td>
+    <td>${memberNames[event.userId]}</td>
+  </tr>`;
+};
+
+const renderTags = (tags) =>
+  html`<h2>Tags</h2>
+    <table>
+      <thead>
+        <tr>
+          <th>Code</th>
+          <th>On</th>
+          <th>Now</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${tags.map(renderTagRow)}
+      </tbody>
+    </table>`;
+
+/** Every entry, oldest first and voided ones included. `memberNames` is keyed by user id. */
+export const renderCustodyRecord = ({
+  organisation,
+  caseSummary,
+  tags,
+  events,
+  memberNames,
+  printedBy,
+  printedAt,
+}) =>
+  renderPage({
+    organisation,
+    title: "Custody record",
+    heading: formatLegalName(caseSummary),
+    subheading: joinDetails([formatCaseReference(caseSummary), formatLifeDates(caseSummary)]),
+    printedBy,
+    printedAt,
+    styles: STYLES,
+    content: html`${tags.length > 0 && renderTags(tags)}
+      <h2>Chain of custody</h2>
+      <table class="history">
+        <thead>
+          <tr>
+            <th class="time">When</th>
+            <th class="action">What</th>
+            <th>From</th>
+            <th>To</th>
+            <th>Recorded by</th>
+          </tr>
+        </thead>
+        <tbody>
+          ${buildTimeline(events).map((entry) =>
+            renderEntryRow(entry, memberNames, organisation.timeZone),
+          )}
+        </tbody>
+      </table>
+      ${renderSignatureLines(["Funeral director’s signature", "Date"])}`,
+  });
