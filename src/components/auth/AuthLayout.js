@@ -1,0 +1,84 @@
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { columnStyle, MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
+import AppText from "../common/AppText";
+import BrandBackground from "../common/BrandBackground";
+import Logo from "../common/Logo";
+
+// Keeps the button under the focused field above the keyboard.
+const BUTTON_CLEARANCE = 104;
+
+const Brand = () => {
+  const isCompact = useIsShortScreen();
+  return (
+    <View style={[styles.brand, isCompact && styles.compactBrand]}>
+      <Logo size={isCompact ? 52 : 116} />
+      <AppText variant="display" color="onHeader" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        Laurel
+      </AppText>
+      {!isCompact && (
+        <AppText color="onHeaderSecondary" isCentered>
+          Your cases, wherever the call takes you
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+/** The frame of every step before the case list: the brand above a panel within thumb reach. */
+const AuthLayout = ({ title, message, children }) => {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <BrandBackground style={{ paddingTop: insets.top }}>
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={BUTTON_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Brand />
+        <View
+          style={[
+            styles.panel,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          <View style={styles.heading}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+          </View>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </BrandBackground>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  brand: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: spacing.lg,
+  },
+  compactBrand: { flexDirection: "row", gap: spacing.sm },
+  panel: {
+    ...columnStyle,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: 28,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  heading: { gap: spacing.xs },
+});
+
+export default AuthLayout;

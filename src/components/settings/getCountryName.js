@@ -1,0 +1,3 @@
+const COUNTRY_NAMES = { US: "United States", CA: "Canada" };
+
+export const getCountryName = (country) => COUNTRY_NAMES[country];

@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from "react";
+
+export const useObservable = ({ subscribe, getSnapshot }) =>
+  useSyncExternalStore(subscribe, getSnapshot);

@@ -1,0 +1,59 @@
+import { Mutex } from "async-mutex";
+import { onAuthStateChanged } from "firebase/auth";
+
+import { isTokenCurrent } from "../../../domain/twoFactor.js";
+import { createTaskScope } from "../../sync/taskScope.js";
+import { fetchUser } from "./signIn.js";
+
+// A refused request is only a reason to look: a failed token refresh causes the same refusal.
+const REFUSAL_CODES = ["functions/unauthenticated", "permission-denied"];
+
+const isTokenRevoked = async (firebase) => {
+  await firebase.auth.authStateReady();
+  if (!firebase.auth.currentUser) return true;
+  const user = await fetchUser(firebase);
+  const { claims } = await firebase.auth.currentUser.getIdTokenResult();
+  return !user || !isTokenCurrent(claims, user);
+};
+
+/**
+ * Calls `onRevoked` when the session's token can no longer be used: Auth has dropped it after a
+ * password change, or two-factor was switched on or reset elsewhere. Offline it never does.
+ */
+export const watchToken = (session, onRevoked) => {
+  const { events } = session.sync;
+  const firebase = session.getFirebase();
+  const scope = createTaskScope(events);
+  const mutex = new Mutex();
+
+  const checkToken = scope.createWorker(async () => {
+    const isRevoked = await mutex.runExclusive(() => isTokenRevoked(firebase));
+    if (isRevoked && !scope.isStopped()) {
+      scope.stop();
+      onRevoked();
+    }
+  });
+
+  const handleError = (error) => {
+    if (REFUSAL_CODES.includes(error.code)) checkToken();
+  };
+  events.on("error", handleError);
+  scope.onStop(() => events.off("error", handleError));
+
+  scope.onStop(
+    onAuthStateChanged(firebase.auth, (user) => {
+      if (!user) checkToken();
+    }),
+  );
+  scope.onStop(
+    session.database.subscribe((changes) => {
+      if (changes.some(({ collection }) => collection === "users")) checkToken();
+    }),
+  );
+
+  return {
+    /** Holds back checks while `replace` runs, during which the old token is already outdated. */
+    replaceToken: (replace) => mutex.runExclusive(replace),
+    stop: scope.stop,
+  };
+};
