@@ -120,6 +120,8 @@ export const defineRecord = ({ sections, groups = {}, rules = [] }) => {
 
   return {
     fields,
+    groups,
+    rules,
     getField,
     getFields,
     getSections,

@@ -11,6 +11,8 @@
  *   isHalfWidth         shares a form row with the next half-width field
  *   isHiddenWhenBlank   has no "Not recorded" row in the read view
  *   allowsUnknown       accepts "Unknown" in place of a value
+ *   isPerson            the form offers the screen's people, such as family contacts
+ *   fillsFromPerson     other fields that the chosen person fills, e.g. `{ phone: "callerPhone" }`
  *   describe            `(values, context) => text` derived from the record, e.g. the age
  *
  * and adds `input` (the form control), `emptyValue` (what a blank is stored as), `createSchema`
@@ -152,6 +154,7 @@ const parseDateTime = (typed, { defaultTime }, context) => {
 /**
  * Stores an instant, so its name ends in "At". The control's value is `{ date, time }`, typed in
  * the organisation's time zone. With `defaultTime` ("HH:mm") the time may be left blank.
+ * `label` names the date input and the whole value; `timeLabel` names the time input.
  */
 export const createDateTimeField = (declaration) => ({
   input: "dateTime",

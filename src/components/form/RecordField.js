@@ -1,0 +1,51 @@
+import { View } from "react-native";
+
+import { useRecordField } from "../../hooks/useRecordField";
+import AddressInput from "./inputs/AddressInput";
+import ChoiceInput from "./inputs/ChoiceInput";
+import DateInput from "./inputs/DateInput";
+import DateTimeInput from "./inputs/DateTimeInput";
+import { getNextKeyProps } from "./inputs/keyboardProps";
+import PersonInput from "./inputs/PersonInput";
+import PlainInput from "./inputs/PlainInput";
+import SensitiveInput from "./inputs/SensitiveInput";
+import SwitchInput from "./inputs/SwitchInput";
+import TimeInput from "./inputs/TimeInput";
+
+const INPUTS = {
+  address: AddressInput,
+  date: DateInput,
+  dateTime: DateTimeInput,
+  multiSelect: ChoiceInput,
+  select: ChoiceInput,
+  switch: SwitchInput,
+  time: TimeInput,
+};
+const INPUTS_WITHOUT_KEYBOARD = ["select", "multiSelect", "switch"];
+
+// Before a choice the key closes the keyboard, so that the choice is seen and not skipped.
+const getReturnKeyProps = (form, nextField) =>
+  nextField && !INPUTS_WITHOUT_KEYBOARD.includes(nextField.input)
+    ? getNextKeyProps(() => form.registry.focusField(nextField.name))
+    : { returnKeyType: "done" };
+
+const DeclaredInput = (props) => {
+  if (props.field.isSensitive) return <SensitiveInput {...props} />;
+  if (props.field.isPerson) return <PersonInput {...props} />;
+  const Input = INPUTS[props.field.input] ?? PlainInput;
+  return <Input {...props} />;
+};
+
+const RecordField = ({ form, field, nextField, people, addresses, renderInput }) => {
+  const { viewRef, ...fieldProps } = useRecordField(form, field);
+  const returnKeyProps = getReturnKeyProps(form, nextField);
+  const inputProps = { ...fieldProps, form, field, people, addresses, returnKeyProps };
+
+  return (
+    <View ref={viewRef} collapsable={false}>
+      {renderInput ? renderInput(inputProps) : <DeclaredInput {...inputProps} />}
+    </View>
+  );
+};
+
+export default RecordField;
