@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { deleteDraft, readDraft, saveDraft } from "../services/drafts";
+import { useOrganisation } from "./useOrganisation";
 import { useSession } from "./useSession";
 
 /**
- * Reads the draft stored under `key` and passes it to `onRestore` if there is one.
+ * Reads the draft stored under `draftKey` in this organisation and passes it to `onRestore`.
  * `storeDraft(null)` deletes it. Writes are not debounced, because a kill gives no warning.
  */
-export const useDraftStorage = (key, onRestore) => {
+export const useDraftStorage = (draftKey, onRestore) => {
   const session = useSession();
+  const key = `${useOrganisation().id}/${draftKey}`;
   const [loadedKey, setLoadedKey] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
   const restoreDraft = useEffectEvent(onRestore);
