@@ -61,7 +61,9 @@ const enterText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const leaveField = (label) => act(async () => fireEvent(screen.getByLabelText(label), "blur"));
 const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
 const pressButton = (name) => pressControl("button", name);
 
 const saveForm = async () => {
