@@ -1,33 +1,17 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { getLocalDate } from "../../domain/calendarDate";
-import { useAdapters } from "./useAdapters";
+import { useCurrentTime } from "./useCurrentTime";
+import { useMembers } from "./useMembers";
 import { useOrganisation } from "./useOrganisation";
 
-const DATE_CHECK_INTERVAL_MS = 30_000;
-
-// A first call can be entered across midnight, and the new day must then be a valid date of death.
-const useCurrentDate = () => {
-  const { clock } = useAdapters();
-  const [currentDate, setCurrentDate] = useState(() => getLocalDate(clock.now()));
-
-  useEffect(() => {
-    const intervalId = setInterval(
-      () => setCurrentDate(getLocalDate(clock.now())),
-      DATE_CHECK_INTERVAL_MS,
-    );
-    return () => clearInterval(intervalId);
-  }, [clock]);
-
-  return currentDate;
-};
-
-/** Returns the `context` of record declarations: `{ country, currentDate, organisation }`. */
+/** Returns the `context` of record declarations. `members` includes former staff. */
 export const useRecordContext = () => {
   const organisation = useOrganisation();
-  const currentDate = useCurrentDate();
+  const members = useMembers();
+  const currentDate = getLocalDate(useCurrentTime());
   return useMemo(
-    () => ({ country: organisation.country, currentDate, organisation }),
-    [organisation, currentDate],
+    () => ({ country: organisation.country, currentDate, organisation, members }),
+    [organisation, currentDate, members],
   );
 };

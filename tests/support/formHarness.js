@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -27,15 +28,24 @@ export const createFormHarness = async () => {
     database: createNodeDatabase(directory),
     DatePicker: FakeDatePicker,
   };
-  const session = { database: await openUserDatabase(adapters, "user-1") };
+  const session = {
+    database: await openUserDatabase(adapters, "user-1"),
+    getTime: adapters.clock.now,
+  };
 
   const createWrapper = (overrides) => {
     const organisation = { ...ORGANISATION, ...overrides };
+    const queryClient = new QueryClient({
+      defaultOptions: { queries: { gcTime: Infinity, staleTime: Infinity } },
+    });
+    queryClient.setQueryData(["members", organisation.id], []);
     const Wrapper = ({ children }) => (
       <AdaptersContext value={adapters}>
         <SessionContext value={session}>
           <OrganisationContext value={organisation}>
-            <PaperProvider theme={lightTheme}>{children}</PaperProvider>
+            <QueryClientProvider client={queryClient}>
+              <PaperProvider theme={lightTheme}>{children}</PaperProvider>
+            </QueryClientProvider>
           </OrganisationContext>
         </SessionContext>
       </AdaptersContext>

@@ -3,13 +3,15 @@ import { useState } from "react";
 import OptionSheet from "../../common/OptionSheet";
 import SelectField from "../../common/SelectField";
 
+const isMultiple = (field) => field.input === "multiSelect";
+
 // A stored value that is no longer an option stays listed, so that it can be kept or removed.
 const getOptions = ({ context, storedValues }, field) => {
   const options = field.getOptions(context);
   const retiredOptions = [field.toInput(storedValues[field.name]) ?? []]
     .flat()
     .filter((value) => !options.some((option) => option.value === value))
-    .map((value) => ({ value, label: field.format(value, context) }));
+    .map((value) => ({ value, label: field.format(isMultiple(field) ? [value] : value, context) }));
   return [...options, ...retiredOptions];
 };
 
@@ -33,7 +35,7 @@ const ChoiceInput = ({ form, field, label, value, hint, error, onChange }) => {
         options={getOptions(form, field)}
         value={value}
         onChange={onChange}
-        isMultiple={field.input === "multiSelect"}
+        isMultiple={isMultiple(field)}
         isClearable={!field.isRequired}
       />
     </>
