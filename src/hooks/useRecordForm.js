@@ -1,5 +1,5 @@
 import { revalidateLogic, useForm } from "@tanstack/react-form";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import {
@@ -34,6 +34,7 @@ export const useRecordForm = ({ record, values, draftKey, context, onSave }) => 
   const registry = useFieldRegistry();
   const [isDraftRestored, setIsDraftRestored] = useState(false);
   const [saveError, setSaveError] = useState(null);
+  const [announcement, setAnnouncement] = useState(null);
   const isSavingRef = useRef(false);
   // The second tap of a double tap can arrive after the save, while the screen is closing.
   const isSavedRef = useRef(false);
@@ -47,9 +48,13 @@ export const useRecordForm = ({ record, values, draftKey, context, onSave }) => 
       return;
     }
     registry.revealField(field);
-    // Each field announces its own error as it renders; the first must be the one that is heard.
-    requestAnimationFrame(() => AccessibilityInfo.announceForAccessibility(description));
+    setAnnouncement({ description });
   };
+
+  // Each field announces its own error. This effect runs after theirs, so the first error is heard.
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement.description);
+  }, [announcement]);
 
   // The form's values are its edits; see domain/records/edits.js.
   const formApi = useForm({

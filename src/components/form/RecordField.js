@@ -5,7 +5,7 @@ import AddressInput from "./inputs/AddressInput";
 import ChoiceInput from "./inputs/ChoiceInput";
 import DateInput from "./inputs/DateInput";
 import DateTimeInput from "./inputs/DateTimeInput";
-import { getNextKeyProps } from "./inputs/keyboardProps";
+import { NEXT_KEY_PROPS } from "./inputs/keyboardProps";
 import PersonInput from "./inputs/PersonInput";
 import PlainInput from "./inputs/PlainInput";
 import SensitiveInput from "./inputs/SensitiveInput";
@@ -26,7 +26,7 @@ const INPUTS_WITHOUT_KEYBOARD = ["select", "multiSelect", "switch"];
 // Before a choice the key closes the keyboard, so that the choice is seen and not skipped.
 const getReturnKeyProps = (form, nextField) =>
   nextField && !INPUTS_WITHOUT_KEYBOARD.includes(nextField.input)
-    ? getNextKeyProps(() => form.registry.focusField(nextField.name))
+    ? { ...NEXT_KEY_PROPS, onSubmitEditing: () => form.registry.focusField(nextField.name) }
     : { returnKeyType: "done" };
 
 const DeclaredInput = (props) => {

@@ -7,7 +7,7 @@ import { spacing } from "../../../constants/theme";
 import AppText from "../../common/AppText";
 import TextField from "../../common/TextField";
 import FieldRow from "../FieldRow";
-import { getNextKeyProps, KEYBOARD_PROPS } from "./keyboardProps";
+import { KEYBOARD_PROPS, NEXT_KEY_PROPS } from "./keyboardProps";
 import SameAsAction from "./SameAsAction";
 
 // An address is refused for a part that is too long, or else for its postal code.
@@ -26,32 +26,22 @@ const AddressInput = ({
   onBlur,
   returnKeyProps,
 }) => {
-  const partRefs = {
-    street: inputRef,
-    city: useRef(null),
-    region: useRef(null),
-    postalCode: useRef(null),
-    country: useRef(null),
-  };
+  const cityRef = useRef(null);
+  const regionRef = useRef(null);
+  const postalCodeRef = useRef(null);
+  const countryRef = useRef(null);
   const partLabels = getAddressLabels(form.context.country);
 
-  const renderPart = (part, partProps) => {
-    const nextPart = ADDRESS_PARTS[ADDRESS_PARTS.indexOf(part) + 1];
-    return (
-      <TextField
-        ref={partRefs[part]}
-        label={partLabels[part]}
-        aria-label={`${label}: ${partLabels[part]}`}
-        value={value[part]}
-        error={part === getInvalidPart(value) ? error : undefined}
-        onChangeText={(text) => onChange({ ...value, [part]: text })}
-        onBlur={onBlur}
-        {...KEYBOARD_PROPS.place}
-        {...(nextPart ? getNextKeyProps(() => partRefs[nextPart].current.focus()) : returnKeyProps)}
-        {...partProps}
-      />
-    );
-  };
+  const getPartProps = (part) => ({
+    label: partLabels[part],
+    "aria-label": `${label}: ${partLabels[part]}`,
+    value: value[part],
+    error: part === getInvalidPart(value) ? error : undefined,
+    onChangeText: (text) => onChange({ ...value, [part]: text }),
+    onBlur,
+    ...(part === "postalCode" ? KEYBOARD_PROPS.postalCode : KEYBOARD_PROPS.place),
+    ...(part === "country" ? returnKeyProps : NEXT_KEY_PROPS),
+  });
 
   return (
     <View style={styles.parts}>
@@ -61,14 +51,30 @@ const AddressInput = ({
         </AppText>
         <SameAsAction form={form} field={field} addresses={addresses} style={styles.action} />
       </View>
-      {renderPart("street")}
+      <TextField
+        ref={inputRef}
+        {...getPartProps("street")}
+        onSubmitEditing={() => cityRef.current.focus()}
+      />
       <FieldRow>
-        {renderPart("city")}
-        {renderPart("region")}
+        <TextField
+          ref={cityRef}
+          {...getPartProps("city")}
+          onSubmitEditing={() => regionRef.current.focus()}
+        />
+        <TextField
+          ref={regionRef}
+          {...getPartProps("region")}
+          onSubmitEditing={() => postalCodeRef.current.focus()}
+        />
       </FieldRow>
       <FieldRow>
-        {renderPart("postalCode", KEYBOARD_PROPS.postalCode)}
-        {renderPart("country")}
+        <TextField
+          ref={postalCodeRef}
+          {...getPartProps("postalCode")}
+          onSubmitEditing={() => countryRef.current.focus()}
+        />
+        <TextField ref={countryRef} {...getPartProps("country")} />
       </FieldRow>
     </View>
   );

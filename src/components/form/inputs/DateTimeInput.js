@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { parseCalendarDate } from "../../../../domain/calendarDate";
 import { spacing } from "../../../constants/theme";
 import DateInput from "./DateInput";
-import { getNextKeyProps } from "./keyboardProps";
+import { NEXT_KEY_PROPS } from "./keyboardProps";
 import TimeInput from "./TimeInput";
 
 const DateTimeInput = (props) => {
@@ -21,7 +21,7 @@ const DateTimeInput = (props) => {
         error={isDateValid ? undefined : error}
         onChange={(date) => onChange({ ...value, date })}
         onBlur={undefined}
-        returnKeyProps={getNextKeyProps(() => timeRef.current.focus())}
+        returnKeyProps={{ ...NEXT_KEY_PROPS, onSubmitEditing: () => timeRef.current.focus() }}
       />
       <TimeInput
         {...props}

@@ -21,9 +21,5 @@ export const KEYBOARD_PROPS = {
   dateOrTime: { ...VERBATIM, autoCapitalize: "words", keyboardType: "numbers-and-punctuation" },
 };
 
-/** Props for a return key that calls `focusNext` and keeps the keyboard open. */
-export const getNextKeyProps = (focusNext) => ({
-  returnKeyType: "next",
-  submitBehavior: "submit",
-  onSubmitEditing: focusNext,
-});
+/** A return key that keeps the keyboard open for the next input. */
+export const NEXT_KEY_PROPS = { returnKeyType: "next", submitBehavior: "submit" };
