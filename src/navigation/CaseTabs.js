@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import CaseHeader from "../components/caseDetail/CaseHeader";
+import CaseNotices from "../components/caseDetail/CaseNotices";
+import MissingCase from "../components/caseDetail/MissingCase";
 import TopTabBar from "../components/common/TopTabBar";
+import { useCase } from "../hooks/useDocuments";
 import TrackingTab from "../screens/custody/TrackingTab";
 import FamilyTab from "../screens/family/FamilyTab";
 import NotesTab from "../screens/notes/NotesTab";
@@ -27,13 +30,21 @@ const TABS = [
 
 const SCREEN_OPTIONS = { headerShown: false, tabBarPosition: "top" };
 
-const renderTabBar = (props) => <TopTabBar {...props} />;
-
 const CaseTabs = ({ route }) => {
   const { caseId } = route.params;
+  const caseSummary = useCase(caseId);
+  if (!caseSummary) return <MissingCase isLoading={caseSummary === undefined} />;
+
+  const renderTabBar = (props) => (
+    <>
+      <TopTabBar {...props} />
+      <CaseNotices caseSummary={caseSummary} />
+    </>
+  );
+
   return (
     <>
-      <CaseHeader caseId={caseId} />
+      <CaseHeader caseSummary={caseSummary} />
       <Tab.Navigator backBehavior="none" tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
         {TABS.map(({ name, title, component }) => (
           <Tab.Screen

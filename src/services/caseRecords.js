@@ -23,5 +23,7 @@ export const createCaseRecordChange = ({
   baseValues: baseValues ?? {},
 });
 
-export const saveCaseRecord = (session, edit) =>
-  session.queue.enqueue(createCaseRecordChange(edit));
+export const saveCaseRecord = async (session, edit) => {
+  if (Object.keys(edit.changedFields).length === 0) return;
+  await session.queue.enqueue(createCaseRecordChange(edit));
+};

@@ -14,17 +14,20 @@ const changeQueue = async (transaction, sql, params) => {
   transaction.recordChange({ collection: MUTATIONS });
 };
 
-export const readQueue = async (executor) =>
-  (await executor.all("SELECT payload, state, result FROM mutations ORDER BY sequence")).map(
-    toEntry,
+const selectEntries = async (executor, condition, params) => {
+  const rows = await executor.all(
+    `SELECT payload, state, result FROM mutations WHERE ${condition} ORDER BY sequence`,
+    params,
   );
-
-export const readQueueEntry = async (executor, mutationId) => {
-  const [row] = await executor.all("SELECT payload, state, result FROM mutations WHERE id = ?", [
-    mutationId,
-  ]);
-  return row ? toEntry(row) : null;
+  return rows.map(toEntry);
 };
+
+export const readQueue = (executor) => selectEntries(executor, "true");
+
+export const readBlockedEntries = (executor) => selectEntries(executor, "state != 'waiting'");
+
+export const readQueueEntry = async (executor, mutationId) =>
+  (await selectEntries(executor, "id = ?", [mutationId]))[0] ?? null;
 
 /** Returns `{ waiting, conflict, failed }`. */
 export const countQueueEntries = async (executor) => {

@@ -1,3 +1,91 @@
-const CaseHeader = () => null;
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { formatLifeYears } from "../../../domain/age";
+import { caseRecord } from "../../../domain/caseRecord";
+import { formatPersonName } from "../../../domain/personName";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
+import { useOpenCase } from "../../hooks/useOpenCase";
+import { useOrganisation } from "../../hooks/useOrganisation";
+import { usePin } from "../../hooks/usePin";
+import CaseStatusPill from "../cases/CaseStatusPill";
+import ActionButton from "../common/ActionButton";
+import AppText from "../common/AppText";
+import HeaderBar from "../common/HeaderBar";
+import IconAction from "../common/IconAction";
+import CaseMenu from "./CaseMenu";
+
+const describeCase = ({ caseNumber, dob, dod, caseType }, organisation) =>
+  [
+    caseNumber ?? "Waiting to sync",
+    formatLifeYears(dob, dod),
+    caseRecord.formatValue("caseType", caseType, { organisation }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+const HeaderActions = ({ caseSummary }) => {
+  const openCase = useOpenCase();
+  const { isPinned, togglePin } = usePin(caseSummary.id);
+  return (
+    <>
+      <ActionButton
+        variant="header"
+        isCompact
+        icon="account-heart-outline"
+        label="Family"
+        onPress={() => openCase(caseSummary.id, "family")}
+      />
+      <IconAction
+        variant="header"
+        icon={isPinned ? "pin" : "pin-outline"}
+        label={isPinned ? "Unpin case" : "Pin case"}
+        onPress={togglePin}
+      />
+      <CaseMenu caseSummary={caseSummary} />
+    </>
+  );
+};
+
+const CaseHeader = ({ caseSummary }) => {
+  const navigation = useNavigation();
+  const organisation = useOrganisation();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const name = formatPersonName(caseSummary);
+
+  // One line while the keyboard is up, so that a note or a reply has room on a small phone.
+  if (isKeyboardVisible) return <HeaderBar title={name} onBack={navigation.goBack} />;
+
+  return (
+    <HeaderBar onBack={navigation.goBack} actions={<HeaderActions caseSummary={caseSummary} />}>
+      <AppText
+        role="heading"
+        variant="title"
+        color="onHeader"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {name}
+      </AppText>
+      <View style={styles.details}>
+        <CaseStatusPill caseSummary={caseSummary} />
+        <AppText
+          variant="caption"
+          color="onHeaderSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.description}
+        >
+          {describeCase(caseSummary, organisation)}
+        </AppText>
+      </View>
+    </HeaderBar>
+  );
+};
+
+const styles = StyleSheet.create({
+  details: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  description: { flex: 1 },
+});
 
 export default CaseHeader;

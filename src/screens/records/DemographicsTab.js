@@ -1,3 +1,7 @@
-const DemographicsTab = () => null;
+import CaseRecordPage from "../../components/caseDetail/CaseRecordPage";
+
+const DemographicsTab = ({ route }) => (
+  <CaseRecordPage caseId={route.params.caseId} collection="demographics" />
+);
 
 export default DemographicsTab;

@@ -1,3 +1,7 @@
-const VitalsTab = () => null;
+import CaseRecordPage from "../../components/caseDetail/CaseRecordPage";
+
+const VitalsTab = ({ route }) => (
+  <CaseRecordPage caseId={route.params.caseId} collection="vitals" />
+);
 
 export default VitalsTab;

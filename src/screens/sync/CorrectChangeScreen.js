@@ -1,0 +1,49 @@
+import { getHandler } from "../../../domain/mutations/registry";
+import AlertBanner from "../../components/common/AlertBanner";
+import HeaderBar from "../../components/common/HeaderBar";
+import RecordFields from "../../components/form/RecordFields";
+import RecordFormPage from "../../components/form/RecordFormPage";
+import ConnectionStrip from "../../components/sync/ConnectionStrip";
+import { useChangeContext } from "../../hooks/useChangeContext";
+import { useDocument } from "../../hooks/useDocuments";
+import { useBlockedChanges } from "../../hooks/useQueuedChanges";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useSession } from "../../hooks/useSession";
+import { correctChange } from "../../services/queuedChanges";
+
+const CorrectionForm = ({ entry, onSaved }) => {
+  const { mutation, result } = entry;
+  const session = useSession();
+  const { record, getPath } = getHandler(mutation);
+  const form = useRecordForm({
+    record,
+    values: { ...useDocument(getPath(mutation)), ...mutation.changedFields },
+    draftKey: `correction/${mutation.id}`,
+    context: useChangeContext(mutation),
+    onSave: async (correction) => {
+      await correctChange(session, entry, correction);
+      onSaved();
+    },
+  });
+
+  return (
+    <RecordFormPage form={form} saveLabel="Save and send" focusField={result.issues[0].field}>
+      <AlertBanner title="Not accepted" message={result.message} />
+      <RecordFields form={form} />
+    </RecordFormPage>
+  );
+};
+
+/** Reopens the form of a change that the server refused as invalid, with what was entered. */
+const CorrectChangeScreen = ({ navigation, route }) => {
+  const entry = useBlockedChanges().find(({ mutation }) => mutation.id === route.params.mutationId);
+  return (
+    <>
+      <HeaderBar title="Correct change" onClose={navigation.goBack} />
+      <ConnectionStrip />
+      {entry && <CorrectionForm entry={entry} onSaved={navigation.goBack} />}
+    </>
+  );
+};
+
+export default CorrectChangeScreen;
