@@ -20,7 +20,11 @@ const BlockedChangeNotice = ({ caseId }) => {
         message={
           entries.length > 1 ? `${entry.title}, and ${entries.length - 1} more` : entry.title
         }
-        action={{ label: "Review", onPress: () => setSelectedId(entry.mutation.id) }}
+        action={{
+          label: "Review",
+          "aria-label": `Review ${entry.title}`,
+          onPress: () => setSelectedId(entry.mutation.id),
+        }}
       />
       <ChangeSheet entries={entries} mutationId={selectedId} onClose={() => setSelectedId(null)} />
     </>

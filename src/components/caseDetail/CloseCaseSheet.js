@@ -1,4 +1,4 @@
-import { describeTag } from "../../../domain/custody/describeTag";
+import { describeTag } from "../../../domain/custody/tags";
 import { formatPersonName } from "../../../domain/personName";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { listTagsInCare } from "../../services/tags";
