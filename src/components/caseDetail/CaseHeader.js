@@ -8,7 +8,7 @@ import { formatPersonName } from "../../../domain/personName";
 import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOrganisation } from "../../hooks/useOrganisation";
-import { usePin } from "../../hooks/usePin";
+import { usePin } from "../cases/usePin";
 import CaseStatusPill from "../cases/CaseStatusPill";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
@@ -69,7 +69,7 @@ const CaseHeader = ({ caseSummary }) => {
         {name}
       </AppText>
       <View style={styles.details}>
-        <CaseStatusPill caseSummary={caseSummary} />
+        <CaseStatusPill status={caseSummary.status} syncState={caseSummary.syncState} />
         <AppText
           variant="caption"
           color="onHeaderSecondary"
