@@ -82,3 +82,13 @@ export const submitSignInForm = async ({ email, password }) => {
   await typeText("Password", password);
   await pressButton("Sign in");
 };
+
+/** A new phone on which `user`, who has one organisation, has reached the case list. */
+export const launchSignedIn = async (user) => {
+  const phone = await createPhone();
+  phone.launch();
+  await submitSignInForm(user);
+  await pressButton("Not now");
+  await screen.findByRole("button", { name: "New case" });
+  return phone;
+};
