@@ -1,7 +1,9 @@
+import { isTaskOverdue } from "../../domain/taskSchedule";
 import { getZonedDate } from "../../domain/zonedTime";
 import { CASE_ROW_COLLECTIONS } from "../services/caseRows";
-import { listCasesAwaitingReply, listCasesWithService, listOwnDueTimes } from "../services/today";
-import { useCurrentTime } from "./useCurrentTime";
+import { listUnfinishedTasks } from "../services/tasks";
+import { listCasesAwaitingReply, listCasesWithService } from "../services/today";
+import { useNow } from "./useNow";
 import { useLocalQuery } from "./useLocalQuery";
 import { useOrganisation } from "./useOrganisation";
 
@@ -9,7 +11,7 @@ import { useOrganisation } from "./useOrganisation";
 
 export const useCasesWithServiceToday = () => {
   const organisation = useOrganisation();
-  const date = getZonedDate(useCurrentTime(), organisation.timeZone);
+  const date = getZonedDate(useNow(), organisation.timeZone);
   return useLocalQuery({
     queryKey: ["casesWithService", organisation.id, organisation.timeZone, date],
     read: (session) => listCasesWithService(session, organisation, date),
@@ -28,11 +30,11 @@ export const useCasesAwaitingReply = () => {
 
 export const useOverdueTaskCount = () => {
   const orgId = useOrganisation().id;
-  const time = useCurrentTime();
-  const { data: dueTimes } = useLocalQuery({
-    queryKey: ["ownDueTimes", orgId],
-    read: (session) => listOwnDueTimes(session, orgId),
+  const now = useNow();
+  const { data: tasks } = useLocalQuery({
+    queryKey: ["ownUnfinishedTasks", orgId],
+    read: (session) => listUnfinishedTasks(session, { orgId, assigneeId: session.userId }),
     watches: { collections: ["tasks", "cases"] },
   });
-  return dueTimes?.filter((dueAt) => dueAt < time).length;
+  return tasks?.filter((task) => isTaskOverdue(task, now)).length;
 };

@@ -25,15 +25,3 @@ export const listCasesAwaitingReply = (session, orgId) =>
      ORDER BY updated_at`,
     [orgId, ...OPEN_CASE_STATUSES],
   );
-
-/** The due times of the user's unfinished tasks, other than those of closed cases. */
-export const listOwnDueTimes = async ({ database, userId }, orgId) => {
-  const rows = await database.all(
-    `SELECT data ->> 'dueAt' AS due_at FROM documents AS tasks
-     WHERE org_id = ? AND collection = 'tasks' AND is_open = 1 AND NOT is_deleted
-       AND data ->> 'assigneeId' = ? AND due_at IS NOT NULL
-       AND NOT EXISTS (SELECT 1 FROM case_index WHERE id = tasks.case_id AND status = 'closed')`,
-    [orgId, userId],
-  );
-  return rows.map((row) => row.due_at);
-};

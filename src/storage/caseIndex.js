@@ -1,3 +1,4 @@
+import { getNameKey } from "../../domain/duplicateCases.js";
 import { normalizeSearchText } from "../../domain/searchText.js";
 import { replaceRows } from "./replaceRows.js";
 
@@ -10,8 +11,8 @@ const toIndexRow = (caseSummary) => {
     org_id: caseSummary.orgId,
     status: caseSummary.status,
     case_type: caseSummary.caseType ?? null,
-    last_name: normalizeSearchText(lastName),
-    first_name: normalizeSearchText(firstName),
+    last_name: getNameKey(lastName),
+    first_name: getNameKey(firstName),
     // A case without a date of death sorts by the day on which it was opened.
     sort_date: `${dod ?? createdTime.slice(0, 10)} ${createdTime}`,
     updated_at: caseSummary.updatedAt,

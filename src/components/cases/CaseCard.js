@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { getCareAlerts } from "../../../domain/intake";
+import { getTaskProgress } from "../../../domain/task";
 import { spacing } from "../../constants/theme";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import AppText from "../common/AppText";
@@ -9,7 +10,7 @@ import GroupedRow from "../common/GroupedRow";
 import Icon from "../common/Icon";
 import Pill from "../common/Pill";
 import ProgressMeter from "../common/ProgressMeter";
-import { getCaseFacts, getTaskProgress } from "./caseFacts";
+import { formatTaskProgress, getCaseFacts } from "./caseFacts";
 import CaseIdentity from "./CaseIdentity";
 import { getCaseLabel } from "./caseLabels";
 
@@ -18,12 +19,13 @@ const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
   const facts = getCaseFacts(caseRow, useOrganisation());
   const alerts = getCareAlerts(caseRow);
   const progress = getTaskProgress(caseRow);
+  const progressText = formatTaskProgress(progress);
   const label = getCaseLabel(
     caseRow,
     detail,
     ...alerts.map(({ title }) => title),
     ...facts.map(({ text }) => text),
-    progress?.text,
+    progressText,
   );
 
   return (
@@ -47,7 +49,7 @@ const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
               ))}
             </View>
           )}
-          {progress && (
+          {progressText && (
             <View style={styles.line}>
               <ProgressMeter
                 value={progress.doneCount}
@@ -56,7 +58,7 @@ const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
                 style={styles.fill}
               />
               <AppText variant="caption" color="textSecondary">
-                {progress.text}
+                {progressText}
               </AppText>
             </View>
           )}

@@ -1,4 +1,4 @@
-import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useNow } from "../../hooks/useNow";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import Avatar from "../common/Avatar";
@@ -16,7 +16,7 @@ const getGreeting = (time) => {
 const CaseListHeader = ({ searchText, onSearchTextChange }) => {
   const { displayName } = useCurrentUser();
   const [firstName] = displayName.split(" ");
-  const greeting = getGreeting(useCurrentTime());
+  const greeting = getGreeting(useNow());
   return (
     <HeaderBar
       title={useOrganisation().name}

@@ -1,14 +1,26 @@
+import { CASE_STATUS_LABELS } from "../../../domain/caseStatus";
 import Pill from "../common/Pill";
-import { STATUS_PILLS } from "./caseLabels";
 
-const SYNC_MARKERS = {
+const STATUS_STYLES = {
+  draft: { icon: "pencil-outline", tone: "neutral" },
+  active: { icon: "check-circle-outline", tone: "success" },
+  pending: { icon: "clock-outline", tone: "warning" },
+  closed: { icon: "lock-outline", tone: "neutral" },
+};
+
+const SYNC_STYLES = {
   waiting: { icon: "cloud-upload-outline" },
   failed: { icon: "cloud-alert-outline", tone: "error" },
 };
 
 /** With `syncState` ("waiting" or "failed") a cloud takes the place of the status icon. */
 const CaseStatusPill = ({ status, syncState, style }) => (
-  <Pill {...STATUS_PILLS[status]} {...SYNC_MARKERS[syncState]} style={style} />
+  <Pill
+    label={CASE_STATUS_LABELS[status]}
+    {...STATUS_STYLES[status]}
+    {...SYNC_STYLES[syncState]}
+    style={style}
+  />
 );
 
 export default CaseStatusPill;

@@ -53,7 +53,7 @@ const TodayStrip = () => {
         singular="Task overdue"
         plural="Tasks overdue"
         color="error"
-        onPress={() => navigation.navigate("Tasks")}
+        onPress={() => navigation.navigate("Tasks", { scope: "mine" })}
       />
       {divider}
       <TodayCount

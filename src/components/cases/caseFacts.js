@@ -29,12 +29,6 @@ export const getCaseFacts = (caseRow, { caseTypes, timeZone }) =>
     },
   ].filter(({ text }) => text);
 
-/** Returns `{ doneCount, totalCount, text }`, or null for a case without tasks. */
-export const getTaskProgress = ({ taskStatuses }) => {
-  const statuses = Object.values(taskStatuses ?? {});
-  const totalCount = statuses.length;
-  if (totalCount === 0) return null;
-  const doneCount = statuses.filter((status) => status === "done").length;
-  const text = `${doneCount} of ${totalCount} ${totalCount === 1 ? "task" : "tasks"}`;
-  return { doneCount, totalCount, text };
-};
+/** Returns "5 of 9 tasks", or null for a case without tasks. */
+export const formatTaskProgress = ({ doneCount, totalCount }) =>
+  totalCount > 0 ? `${doneCount} of ${totalCount} ${totalCount === 1 ? "task" : "tasks"}` : null;

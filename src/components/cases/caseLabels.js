@@ -1,11 +1,5 @@
+import { CASE_STATUS_LABELS } from "../../../domain/caseStatus";
 import { formatPersonName } from "../../../domain/personName";
-
-export const STATUS_PILLS = {
-  draft: { label: "Draft", icon: "pencil-outline", tone: "neutral" },
-  active: { label: "Active", icon: "check-circle-outline", tone: "success" },
-  pending: { label: "Pending", icon: "clock-outline", tone: "warning" },
-  closed: { label: "Closed", icon: "lock-outline", tone: "neutral" },
-};
 
 const SYNC_LABELS = { waiting: "Waiting to sync", failed: "Not synced" };
 
@@ -22,7 +16,7 @@ export const getCaseLabel = (caseRow, ...details) =>
   joinLabels(
     [
       formatPersonName(caseRow),
-      STATUS_PILLS[caseRow.status].label,
+      CASE_STATUS_LABELS[caseRow.status],
       caseRow.caseNumber,
       SYNC_LABELS[caseRow.syncState],
       caseRow.unreadNoteCount > 0 && formatUnreadNotes(caseRow.unreadNoteCount),
