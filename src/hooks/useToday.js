@@ -3,7 +3,7 @@ import { getZonedDate } from "../../domain/zonedTime";
 import { CASE_ROW_COLLECTIONS } from "../services/caseRows";
 import { listUnfinishedTasks } from "../services/tasks";
 import { listCasesAwaitingReply, listCasesWithService } from "../services/today";
-import { useNow } from "./useNow";
+import { useCurrentTime } from "./useCurrentTime";
 import { useLocalQuery } from "./useLocalQuery";
 import { useOrganisation } from "./useOrganisation";
 
@@ -11,7 +11,7 @@ import { useOrganisation } from "./useOrganisation";
 
 export const useCasesWithServiceToday = () => {
   const organisation = useOrganisation();
-  const date = getZonedDate(useNow(), organisation.timeZone);
+  const date = getZonedDate(useCurrentTime(), organisation.timeZone);
   return useLocalQuery({
     queryKey: ["casesWithService", organisation.id, organisation.timeZone, date],
     read: (session) => listCasesWithService(session, organisation, date),
@@ -30,7 +30,7 @@ export const useCasesAwaitingReply = () => {
 
 export const useOverdueTaskCount = () => {
   const orgId = useOrganisation().id;
-  const now = useNow();
+  const now = useCurrentTime();
   const { data: tasks } = useLocalQuery({
     queryKey: ["ownUnfinishedTasks", orgId],
     read: (session) => listUnfinishedTasks(session, { orgId, assigneeId: session.userId }),

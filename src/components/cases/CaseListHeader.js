@@ -1,4 +1,4 @@
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import Avatar from "../common/Avatar";
@@ -16,7 +16,7 @@ const getGreeting = (time) => {
 const CaseListHeader = ({ searchText, onSearchTextChange }) => {
   const { displayName } = useCurrentUser();
   const [firstName] = displayName.split(" ");
-  const greeting = getGreeting(useNow());
+  const greeting = getGreeting(useCurrentTime());
   return (
     <HeaderBar
       title={useOrganisation().name}

@@ -53,7 +53,7 @@ const TodayStrip = () => {
         singular="Task overdue"
         plural="Tasks overdue"
         color="error"
-        onPress={() => navigation.navigate("Tasks", { scope: "mine" })}
+        onPress={() => navigation.navigate("Tasks", { segment: "mine" })}
       />
       {divider}
       <TodayCount

@@ -1,0 +1,60 @@
+const NAME_WITH_MANY_PARTS = ["María de los Ángeles Guadalupe", "Featherstonehaugh-Cholmondeley"];
+
+export default async ({ page, capture, signIn, setOffline }) => {
+  const pressButton = (name, options) =>
+    page.getByRole("button", { name, exact: true }).first().click(options);
+  const fillField = (label, text) => page.getByLabel(label, { exact: true }).fill(text);
+  const captureWithText = async (text, name) => {
+    await page.getByText(text).last().waitFor();
+    await capture(name);
+  };
+
+  await signIn();
+  await captureWithText("Pinned", "case-list");
+  await pressButton("Show as cards");
+  await captureWithText("Pacemaker", "case-list-cards");
+  await pressButton("Show as list");
+
+  await pressButton(/^Henri Bélanger/, { delay: 700 });
+  await captureWithText("Unpin case", "case-list-actions");
+  await pressButton("Close");
+
+  await pressButton("Sort and filter");
+  await captureWithText("All types", "case-list-sort");
+  await pressButton("Done");
+
+  await fillField("Search name or case number", "grene");
+  await captureWithText("Similar cases", "case-list-search");
+  await fillField("Search name or case number", "zzzz");
+  await captureWithText("No matching cases", "case-list-no-match");
+  await pressButton("Clear search");
+
+  await pressButton(/Services? today$/);
+  await capture("today-services");
+  await pressButton("Back");
+  await pressButton(/Famil(y|ies) waiting$/);
+  await capture("today-families");
+  await pressButton("Back");
+
+  await setOffline(true);
+  await pressButton("New case");
+  await captureWithText("Case type", "new-case");
+  await pressButton("Create case");
+  await captureWithText("Choose a case type", "new-case-errors");
+  await page.getByRole("radio", { name: "Pre-need" }).click();
+  await fillField("Last name", "Greene");
+  await captureWithText("For a living person", "new-case-pre-need");
+  await pressButton("Create case");
+  await captureWithText("Create a separate case", "new-case-same-name");
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+
+  await page.getByRole("radio", { name: "Burial" }).click();
+  await fillField("First name", NAME_WITH_MANY_PARTS[0]);
+  await fillField("Last name", NAME_WITH_MANY_PARTS[1]);
+  await pressButton("First call and care alerts");
+  await fillField("Access notes", "Two flights of stairs, no lift");
+  await capture("new-case-first-call");
+  await pressButton("Create case");
+  await pressButton("Back");
+  await captureWithText("Waiting to sync", "case-list-offline");
+};
