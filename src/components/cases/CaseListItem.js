@@ -1,6 +1,8 @@
 import { dequal } from "dequal";
 import { memo } from "react";
+import Animated, { FadeIn, FadeInDown, LayoutAnimationConfig } from "react-native-reanimated";
 
+import { MOTION_DURATION_MS } from "../../constants/theme";
 import CaseCard from "./CaseCard";
 import CaseRow from "./CaseRow";
 
@@ -9,15 +11,21 @@ const ACCESSIBILITY_ACTIONS = [{ name: "longpress", label: "Pin and other action
 const CaseListItem = ({ layout, caseRow, onOpen, onShowActions, ...itemProps }) => {
   const Item = layout === "card" ? CaseCard : CaseRow;
   const showActions = () => onShowActions(caseRow);
+  const entering = (caseRow.isPinned ? FadeInDown : FadeIn).duration(MOTION_DURATION_MS);
+  // The key replays the animation when the row is pinned, unpinned or changes layout.
   return (
-    <Item
-      caseRow={caseRow}
-      onPress={() => onOpen(caseRow.id)}
-      onLongPress={showActions}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={showActions}
-      {...itemProps}
-    />
+    <LayoutAnimationConfig skipEntering>
+      <Animated.View key={`${layout}/${caseRow.isPinned}`} entering={entering}>
+        <Item
+          caseRow={caseRow}
+          onPress={() => onOpen(caseRow.id)}
+          onLongPress={showActions}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={showActions}
+          {...itemProps}
+        />
+      </Animated.View>
+    </LayoutAnimationConfig>
   );
 };
 

@@ -21,7 +21,12 @@ const CaseTypeChips = ({ form, field, label, value, error, onChange }) => (
 );
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, marginVertical: -spacing.xs },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });
 
 export default CaseTypeChips;

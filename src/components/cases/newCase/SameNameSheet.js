@@ -17,7 +17,9 @@ const SameNameSheet = ({ caseRows, onSaveAnyway, onClose }) => {
       hasRows
       title={caseRows.length === 1 ? "A case has this name" : "Other cases have this name"}
       message="If it is the same person, tap their case to open it. What you typed stays here."
-      footer={<ActionButton variant="tonal" label="Create a separate case" onPress={onSaveAnyway} />}
+      footer={
+        <ActionButton variant="tonal" label="Create a separate case" onPress={onSaveAnyway} />
+      }
     >
       {caseRows.map((caseRow) => (
         <CaseChoiceRow
