@@ -1,8 +1,30 @@
-import { useState } from "react";
+import { useQueryClient } from "@tanstack/react-query";
 
-import { DEFAULT_CASE_LIST_VIEW } from "../../domain/caseListView";
+import { resolveCaseListView } from "../../domain/caseListView";
+import { readCaseListView, saveCaseListView } from "../services/caseList";
+import { useDeviceDatabase } from "./useDeviceDatabase";
+import { useLocalQuery } from "./useLocalQuery";
+import { useOrganisation } from "./useOrganisation";
+import { useSaveAction } from "./useSaveAction";
 
+const QUERY_KEY = ["caseListView"];
+
+/** The view that is saved on this phone. `view` is undefined until it has been read. */
 export const useCaseListView = () => {
-  const [view, setView] = useState(DEFAULT_CASE_LIST_VIEW);
-  return { view, updateView: (changes) => setView({ ...view, ...changes }) };
+  const deviceDatabase = useDeviceDatabase();
+  const { caseTypes } = useOrganisation();
+  const queryClient = useQueryClient();
+  const runSave = useSaveAction();
+  const { data: view } = useLocalQuery({
+    queryKey: QUERY_KEY,
+    read: () => readCaseListView(deviceDatabase),
+    select: (savedView) => resolveCaseListView(savedView, caseTypes),
+  });
+
+  const updateView = (changes) => {
+    const nextView = queryClient.setQueryData(QUERY_KEY, (saved) => ({ ...saved, ...changes }));
+    return runSave(() => saveCaseListView(deviceDatabase, nextView));
+  };
+
+  return { view, updateView };
 };
