@@ -92,7 +92,7 @@ export const useRecordForm = ({ record, values, draftKey, context, onSave }) => 
     const change = parse(edits).data;
     await onSave(change);
     const remainingEdits = getRemainingEdits(getEdits(), edits, change.changedFields);
-    isSavedRef.current = isEmpty(remainingEdits);
+    isSavedRef.current = isEmpty(getChangedEdits(record, remainingEdits, context));
     await replaceEdits(remainingEdits);
   };
 

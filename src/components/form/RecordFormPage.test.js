@@ -120,6 +120,19 @@ describe("saving", () => {
     expect(onSave).toHaveBeenCalledTimes(1);
   });
 
+  test("a field normalised by losing focus during a save does not allow a second save", async () => {
+    const finishSave = holdSave();
+    await openForm();
+    await enterText("Date of birth", "3/12/1941");
+    await pressButton("Save");
+    await waitFor(() => expect(onSave).toHaveBeenCalled());
+    await leaveField("Date of birth");
+    await finishSave();
+    await saveForm();
+
+    expect(onSave).toHaveBeenCalledTimes(1);
+  });
+
   test("text typed during a save is kept, based on the saved value", async () => {
     const finishSave = holdSave();
     await openForm();
