@@ -1,7 +1,7 @@
 import { readdir } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import { launchBrowser, signIn } from "../../tests/browser/support/browser.js";
+import { launchBrowser, signIn, submitSignIn } from "../../tests/browser/support/browser.js";
 import { buildPreview } from "../../tests/browser/support/previewBuild.js";
 import { connectAdmin } from "../admin.js";
 import { runCommand } from "../cli/command.js";
@@ -39,6 +39,7 @@ async function runScenario(browser, fileName, { allVariants }) {
       admin: connectAdmin(getTestPorts()),
       capture: (name) => capturePage(page, name, { allVariants }),
       signIn: (login = "owen") => signIn(page, TEST_LOGINS[login] ?? login),
+      submitSignIn: (login) => submitSignIn(page, TEST_LOGINS[login] ?? login),
     });
   } catch (error) {
     const file = path.join(OUTPUT_DIRECTORY, `${path.basename(fileName, ".js")}.failure.png`);

@@ -70,8 +70,16 @@ export async function launchBrowser() {
 }
 
 /** Submits the sign-in form. The caller waits for whichever screen should follow. */
-export async function signIn(page, { email, password }) {
+export async function submitSignIn(page, { email, password }) {
   await page.getByLabel("Email", { exact: true }).fill(email);
   await page.getByLabel("Password", { exact: true }).fill(password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
+}
+
+/** Signs in and declines quick unlock. A user of several organisations stops at their picker. */
+export async function signIn(page, user) {
+  await submitSignIn(page, user);
+  const declineButton = page.getByRole("button", { name: "Not now" });
+  await declineButton.or(page.getByText("Choose an organisation")).waitFor();
+  if (await declineButton.isVisible()) await declineButton.click();
 }

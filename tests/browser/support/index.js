@@ -1,6 +1,6 @@
 import { launchBrowser } from "./browser.js";
 
-export { signIn } from "./browser.js";
+export { signIn, submitSignIn } from "./browser.js";
 
 // Importing this module gives the test file one browser, and closes each test's devices after it.
 let browser;
