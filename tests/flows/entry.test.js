@@ -80,15 +80,16 @@ const loadRootComponent = () => {
   return getComponent();
 };
 
+// Outside the test, so that transforming the whole app does not count toward its timeout.
+setBuildVariables(getFirebaseConfig());
+const RootComponent = loadRootComponent();
+
 afterAll(async () => {
   await Promise.all(getApps().map(deleteApp));
   rmSync(mockDatabaseDirectory, { recursive: true });
 });
 
 test("the phone entry opens on sign-in", async () => {
-  setBuildVariables(getFirebaseConfig());
-  const RootComponent = loadRootComponent();
-
   render(<RootComponent />);
 
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
