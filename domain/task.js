@@ -45,38 +45,47 @@ const formatDueAt = (dueAt, context) => {
   return time ? dueAtField.format(dueAt, context) : date;
 };
 
+const titleField = createTextField({
+  name: "title",
+  label: "Task",
+  icon: "check-circle-outline",
+  isRequired: true,
+  requiredMessage: "Enter what needs to be done",
+});
+
+const assigneeField = createSelectField({
+  name: "assigneeId",
+  label: "Assigned to",
+  icon: "account-outline",
+  placeholder: "Unassigned",
+  options: ({ members }) =>
+    members
+      .filter(({ isActive }) => isActive)
+      .map(({ id, displayName }) => ({ value: id, label: displayName })),
+  format: (userId, { members }) => getMemberName(members, userId),
+});
+
+const statusField = createSelectField({
+  name: "status",
+  label: "Status",
+  icon: "progress-check",
+  isRequired: true,
+  options: TASK_STATUS_OPTIONS,
+});
+
+const caseField = createTextField({ name: "caseId", label: "Case", icon: "folder-outline" });
+
+const DUE_SECTION = {
+  id: "due",
+  fields: [{ ...dueAtField, toInput: toDueInput, format: formatDueAt }],
+};
+
 /** Its context also has `members`, the staff directory. */
 export const taskRecord = defineRecord({
-  sections: [
-    {
-      id: "task",
-      fields: [
-        createTextField({
-          name: "title",
-          label: "Task",
-          icon: "check-circle-outline",
-          isRequired: true,
-          requiredMessage: "Enter what needs to be done",
-        }),
-        createSelectField({
-          name: "assigneeId",
-          label: "Assigned to",
-          icon: "account-outline",
-          options: ({ members }) =>
-            members
-              .filter(({ isActive }) => isActive)
-              .map(({ id, displayName }) => ({ value: id, label: displayName })),
-          format: (userId, { members }) => getMemberName(members, userId),
-        }),
-        createSelectField({
-          name: "status",
-          label: "Status",
-          icon: "progress-check",
-          isRequired: true,
-          options: TASK_STATUS_OPTIONS,
-        }),
-      ],
-    },
-    { id: "due", fields: [{ ...dueAtField, toInput: toDueInput, format: formatDueAt }] },
-  ],
+  sections: [{ id: "task", fields: [titleField, assigneeField, statusField] }, DUE_SECTION],
+});
+
+/** The New task form. Its `caseId` addresses the mutation, and is not a changed field. */
+export const newTaskFormRecord = defineRecord({
+  sections: [{ id: "task", fields: [titleField, caseField, assigneeField] }, DUE_SECTION],
 });

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import MainTabBar from "../components/common/MainTabBar";
+import { useUnreadNotificationCount } from "../hooks/useNotifications";
 import CaseListScreen from "../screens/cases/CaseListScreen";
 import ScanScreen from "../screens/custody/ScanScreen";
 import InboxScreen from "../screens/notifications/InboxScreen";
@@ -11,7 +12,9 @@ const Tab = createBottomTabNavigator();
 
 const renderTabBar = (props) => <MainTabBar {...props} />;
 
-const MainTabs = () => (
+const MainTabs = () => {
+const unreadCount = useUnreadNotificationCount();
+return (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tab.Screen
       name="Cases"
@@ -31,7 +34,7 @@ const MainTabs = () => (
     <Tab.Screen
       name="Notifications"
       component={InboxScreen}
-      options={{ title: "Notifications", icon: "bell-outline", selectedIcon: "bell" }}
+      options={{ title: "Notifications", icon: "bell-outline", selectedIcon: "bell", tabBarBadge: unreadCount }}
     />
     <Tab.Screen
       name="Settings"
@@ -40,5 +43,6 @@ const MainTabs = () => (
     />
   </Tab.Navigator>
 );
+};
 
 export default MainTabs;

@@ -23,25 +23,34 @@ const getFilterParams = ({ orgId, assigneeId = null }) => [
   assigneeId,
 ];
 
-/** Each task has a `caseName`. `filter` is `{ orgId, assigneeId? }`. */
-export const listUnfinishedTasks = async ({ database }, filter) => {
-  const sql = `${WORKABLE_TASKS} AND is_open`;
-  return addCaseNames(database, await queryDocuments(database, sql, getFilterParams(filter)));
-};
+/** `filter` is `{ orgId, assigneeId? }`. */
+export const listUnfinishedTasks = ({ database }, filter) =>
+  queryDocuments(database, `${WORKABLE_TASKS} AND is_open`, getFilterParams(filter));
 
-/** The `limit` most recently completed tasks. */
-export const listDoneTasks = async ({ database }, filter, limit) => {
-  const tasks = await queryDocuments(
+const listDoneTasks = ({ database }, filter, limit) =>
+  queryDocuments(
     database,
     `${WORKABLE_TASKS} AND NOT is_open ORDER BY json_extract(data, '$.completedAt') DESC LIMIT ?`,
     [...getFilterParams(filter), limit],
   );
-  return addCaseNames(database, tasks);
+
+/** Every unfinished task and the `doneLimit` most recently completed, each with its `caseName`. */
+export const readTaskList = async (session, filter, doneLimit) => {
+  // Queued together, so that no write falls between them and lists a task twice.
+  const [unfinishedTasks, doneTasks] = await Promise.all([
+    listUnfinishedTasks(session, filter),
+    listDoneTasks(session, filter, doneLimit + 1),
+  ]);
+  const tasks = [...unfinishedTasks, ...doneTasks.slice(0, doneLimit)];
+  return {
+    tasks: await addCaseNames(session.database, tasks),
+    hasMoreDone: doneTasks.length > doneLimit,
+  };
 };
 
 const getAddress = ({ orgId, caseId, id }) => ({ orgId, caseId: caseId ?? null, documentId: id });
 
-export const createTask = (session, { orgId, caseId, changedFields }) =>
+export const createTask = (session, { orgId, caseId, ...changedFields }) =>
   session.queue.enqueue({
     mutationType: "createTask",
     ...getAddress({ orgId, caseId, id: session.createId() }),

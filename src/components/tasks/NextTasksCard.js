@@ -7,7 +7,7 @@ import { getTaskProgress, isTaskDone } from "../../../domain/task";
 import { formatTaskDue, groupTasks, isTaskOverdue } from "../../../domain/taskSchedule";
 import { sizes, spacing } from "../../constants/theme";
 import { useCase, useCaseDocuments } from "../../hooks/useDocuments";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import AppText from "../common/AppText";
@@ -46,7 +46,7 @@ const NextTasksCard = ({ caseId }) => {
   const navigation = useNavigation();
   const openCase = useOpenCase();
   const { timeZone } = useOrganisation();
-  const now = useNow();
+  const now = useCurrentTime();
   const caseSummary = useCase(caseId);
   const tasks = useCaseDocuments(caseId, "tasks");
   if (!caseSummary || !tasks || isCaseClosed(caseSummary)) return null;

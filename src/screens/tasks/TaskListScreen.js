@@ -1,3 +1,90 @@
-const TaskListScreen = () => null;
+import { StyleSheet, View } from "react-native";
+
+import ActionButton from "../../components/common/ActionButton";
+import EmptyState from "../../components/common/EmptyState";
+import FloatingAction from "../../components/common/FloatingAction";
+import HeaderBar from "../../components/common/HeaderBar";
+import SegmentedControl from "../../components/common/SegmentedControl";
+import ConnectionStrip from "../../components/sync/ConnectionStrip";
+import FeedLoader from "../../components/sync/FeedLoader";
+import SyncIndicator from "../../components/sync/SyncIndicator";
+import formatAssignee from "../../components/tasks/formatAssignee";
+import TaskList from "../../components/tasks/TaskList";
+import { spacing } from "../../constants/theme";
+import { useMemberNames } from "../../hooks/useMembers";
+import { useSession } from "../../hooks/useSession";
+import { useTaskList } from "../../hooks/useTaskList";
+
+const SEGMENT_OPTIONS = [
+  { value: "mine", label: "My tasks" },
+  { value: "all", label: "All tasks" },
+];
+
+const formatSubject = ({ caseId, caseName }) => (caseId ? caseName : "General");
+
+const FilteredTasks = ({ assigneeId, getCaption, emptyState }) => {
+  const { tasks, hasMoreDone, showMoreDone } = useTaskList(assigneeId);
+  if (!tasks) return null;
+  const moreButton = (
+    <ActionButton variant="text" label="Show more" onPress={showMoreDone} style={styles.more} />
+  );
+  return (
+    <TaskList
+      tasks={tasks}
+      getCaption={getCaption}
+      footer={hasMoreDone ? moreButton : null}
+      emptyState={<EmptyState icon="check-circle-outline" {...emptyState} />}
+    />
+  );
+};
+
+const MyTasks = ({ onShowAll }) => (
+  <FilteredTasks
+    assigneeId={useSession().userId}
+    getCaption={formatSubject}
+    emptyState={{
+      title: "Nothing is assigned to you",
+      message: "Tasks that you take on, or that a coworker gives you, appear here.",
+      action: { label: "See all tasks", onPress: onShowAll },
+    }}
+  />
+);
+
+const AllTasks = () => {
+  const memberNames = useMemberNames();
+  return (
+    <FilteredTasks
+      assigneeId={null}
+      getCaption={(task) => `${formatSubject(task)} · ${formatAssignee(task, memberNames)}`}
+      emptyState={{
+        title: "No tasks yet",
+        message: "The tasks of open cases appear here, with general ones such as restocking the van.",
+      }}
+    />
+  );
+};
+
+const TaskListScreen = ({ navigation, route }) => {
+  const segment = route.params?.segment ?? "mine";
+  const selectSegment = (value) => navigation.setParams({ segment: value });
+
+  return (
+    <View style={styles.screen}>
+      <HeaderBar title="Tasks" actions={<SyncIndicator />}>
+        <SegmentedControl options={SEGMENT_OPTIONS} value={segment} onChange={selectSegment} />
+      </HeaderBar>
+      <ConnectionStrip />
+      <FeedLoader collection="tasks">
+        {segment === "mine" ? <MyTasks onShowAll={() => selectSegment("all")} /> : <AllTasks />}
+      </FeedLoader>
+      <FloatingAction label="New task" onPress={() => navigation.navigate("EditTask", {})} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  more: { marginTop: spacing.sm, alignSelf: "center" },
+});
 
 export default TaskListScreen;

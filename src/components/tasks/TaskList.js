@@ -1,0 +1,88 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useMemo, useRef } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeOut, LinearTransition } from "react-native-reanimated";
+
+import { formatRelativeDay } from "../../../domain/relativeDay";
+import { isTaskDone } from "../../../domain/task";
+import { formatTaskDue, groupTasks, isTaskOverdue } from "../../../domain/taskSchedule";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useOrganisation } from "../../hooks/useOrganisation";
+import SectionLabel from "../common/SectionLabel";
+import useListContentStyle from "../common/useListContentStyle";
+import TaskRow from "./TaskRow";
+import useTaskActions from "./useTaskActions";
+
+const toListItems = (groups) =>
+  groups.flatMap((group) => [
+    { key: group.id, group },
+    ...group.tasks.map((task, index) => ({
+      // With the group in its key, a finished row leaves instead of travelling down to Done.
+      key: `${group.id}/${task.path}`,
+      task,
+      isFirst: index === 0,
+      isLast: index === group.tasks.length - 1,
+    })),
+  ]);
+
+const formatTaskDate = (task, now, timeZone) => {
+  if (isTaskDone(task)) return task.completedAt && formatRelativeDay(task.completedAt, now, timeZone);
+  return task.dueAt && formatTaskDue(task.dueAt, now, timeZone);
+};
+
+/** `tasks` in their groups. `getCaption(task)` is the line under a title. */
+const TaskList = ({ tasks, getCaption, isReadOnly = false, header, footer, emptyState }) => {
+  const { timeZone } = useOrganisation();
+  const now = useCurrentTime();
+  const actions = useTaskActions();
+  const contentStyle = useListContentStyle({ hasFloatingAction: !isReadOnly });
+  const items = useMemo(() => toListItems(groupTasks(tasks, now, timeZone)), [tasks, now, timeZone]);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const renderItem = ({ item: { group, task, isFirst, isLast }, index }) =>
+    group ? (
+      <SectionLabel
+        isInList
+        color={group.id === "overdue" ? "error" : "textSecondary"}
+        style={index === 0 && !header && styles.firstLabel}
+      >
+        {group.title}
+      </SectionLabel>
+    ) : (
+      <Animated.View exiting={FadeOut}>
+        <TaskRow
+          task={task}
+          caption={getCaption(task)}
+          dateText={formatTaskDate(task, now, timeZone)}
+          isOverdue={isTaskOverdue(task, now)}
+          isFirst={isFirst}
+          isLast={isLast}
+          isReadOnly={isReadOnly}
+          actions={actions}
+        />
+      </Animated.View>
+    );
+
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={14}
+      itemLayoutAnimation={LinearTransition}
+      skipEnteringExitingAnimations
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={[styles.content, contentStyle]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  firstLabel: { paddingTop: 4 },
+});
+
+export default TaskList;

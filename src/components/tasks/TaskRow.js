@@ -1,0 +1,54 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { isTaskDone } from "../../../domain/task";
+import { radius, spacing } from "../../constants/theme";
+import AppText from "../common/AppText";
+import GroupedRow from "../common/GroupedRow";
+import SwipeToDone from "./SwipeToDone";
+import TaskCheckbox from "./TaskCheckbox";
+import TaskStatusPill from "./TaskStatusPill";
+
+const TaskRow = ({ task, caption, dateText, isOverdue, isFirst, isLast, isReadOnly, actions }) => {
+  const isDone = isTaskDone(task);
+  return (
+    <SwipeToDone
+      isEnabled={!isDone && !isReadOnly}
+      onDone={() => actions.toggleTask(task)}
+      style={[isFirst && styles.first, isLast && styles.last]}
+    >
+      <GroupedRow
+        isFirst={isFirst}
+        isLast={isLast}
+        leading={<TaskCheckbox task={task} isDisabled={isReadOnly} onToggle={actions.toggleTask} />}
+        onPress={isReadOnly ? undefined : () => actions.openTask(task)}
+      >
+        <View style={styles.text}>
+          <AppText weight="medium" color={isDone ? "textSecondary" : "text"} numberOfLines={3}>
+            {task.title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {caption}
+          </AppText>
+        </View>
+        <View style={styles.state}>
+          <TaskStatusPill task={task} />
+          {Boolean(dateText) && (
+            <AppText variant="caption" color={isOverdue ? "error" : "textSecondary"}>
+              {dateText}
+            </AppText>
+          )}
+        </View>
+      </GroupedRow>
+    </SwipeToDone>
+  );
+};
+
+const styles = StyleSheet.create({
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  text: { flex: 1, gap: 2 },
+  state: { maxWidth: "45%", alignItems: "flex-end", gap: spacing.xs },
+});
+
+export default memo(TaskRow);

@@ -1,0 +1,4 @@
+const formatAssignee = ({ assigneeId }, memberNames) =>
+  assigneeId ? (memberNames[assigneeId] ?? "A coworker") : "Unassigned";
+
+export default formatAssignee;

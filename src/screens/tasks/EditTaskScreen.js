@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+
+import { isCaseClosed } from "../../../domain/caseStatus";
+import { getTaskPath } from "../../../domain/task";
+import EmptyState from "../../components/common/EmptyState";
+import HeaderBar from "../../components/common/HeaderBar";
+import ScrollPage from "../../components/common/ScrollPage";
+import ConnectionStrip from "../../components/sync/ConnectionStrip";
+import EditTaskForm from "../../components/tasks/EditTaskForm";
+import NewTaskForm from "../../components/tasks/NewTaskForm";
+import { useCase, useDocument } from "../../hooks/useDocuments";
+import { useOrganisation } from "../../hooks/useOrganisation";
+
+const NOT_CACHED = {
+  icon: "cloud-off-outline",
+  title: "This task is not on this phone",
+  message: "It has not arrived yet, or it was completed some time ago.",
+};
+const DELETED = { icon: "trash-can-outline", title: "This task has been deleted" };
+const CASE_CLOSED = {
+  icon: "lock-outline",
+  title: "This case is closed",
+  message: "Its tasks cannot be changed. A director can reopen it in the office system.",
+};
+
+const getUnavailableState = (task, caseSummary) => {
+  if (!task) return NOT_CACHED;
+  if (task.isDeleted) return DELETED;
+  return caseSummary && isCaseClosed(caseSummary) ? CASE_CLOSED : null;
+};
+
+const StoredTask = ({ taskId, caseId, onClose }) => {
+  const task = useDocument(getTaskPath({ orgId: useOrganisation().id, caseId, taskId }));
+  const caseSummary = useCase(caseId);
+  if (task === undefined || caseSummary === undefined) return null;
+
+  const unavailableState = getUnavailableState(task, caseSummary);
+  return unavailableState ? (
+    <ScrollPage>
+      <EmptyState tone="neutral" {...unavailableState} />
+    </ScrollPage>
+  ) : (
+    <EditTaskForm key={task.path} task={task} caseSummary={caseSummary} onClose={onClose} />
+  );
+};
+
+/** Without `taskId` it creates a task. Without `caseId` the task is a general one. */
+const EditTaskScreen = ({ navigation, route }) => {
+  const { taskId, caseId = null } = route.params ?? {};
+  const close = () => navigation.goBack();
+  return (
+    <View style={styles.screen}>
+      <HeaderBar title={taskId ? "Edit task" : "New task"} onClose={close} />
+      <ConnectionStrip />
+      {taskId ? (
+        <StoredTask taskId={taskId} caseId={caseId} onClose={close} />
+      ) : (
+        <NewTaskForm caseId={caseId} onClose={close} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
+
+export default EditTaskScreen;
