@@ -6,7 +6,7 @@ import { writeTask } from "./taskWrites.js";
 const TEMPLATE_TASK_ID_PREFIX = "template-";
 
 // The phone and the server derive the same id, so a case gets each template's task once.
-export const getTemplateTaskId = (templateId) => `${TEMPLATE_TASK_ID_PREFIX}${templateId}`;
+const getTemplateTaskId = (templateId) => `${TEMPLATE_TASK_ID_PREFIX}${templateId}`;
 
 const updateDueDates = async (store, caseSummary, { timeZone }) => {
   const { id: caseId, dod, taskStatuses = {} } = caseSummary;

@@ -1,6 +1,6 @@
-import { getMemberPath, getPersonalPath } from "../../domain/paths.js";
-import { listCachedOrganisations, queryDocuments, readDocument, readDocuments } from "../storage/documents.js";
-import { addCaseNames } from "./caseNames.js";
+import { getPersonalPath } from "../../domain/paths.js";
+import { listCachedOrganisations, queryDocuments, readDocument } from "../storage/documents.js";
+import { addCaseNames, readActorNames } from "./relatedNames.js";
 
 // Every organisation of the user is cached. Naming them lets SQLite use its index.
 const USER_NOTIFICATIONS = `documents
@@ -20,12 +20,6 @@ export const countUnreadNotifications = async ({ database }) => {
     [toOrgIdsParam(await listCachedOrganisations(database))],
   );
   return count;
-};
-
-const readActorNames = async (database, notifications) => {
-  const paths = notifications.map(({ orgId, actorId }) => getMemberPath(orgId, actorId));
-  const members = await readDocuments(database, paths);
-  return new Map(members.map(({ id, displayName }) => [id, displayName]));
 };
 
 /** The newest notifications of all organisations, with `senderName`, `caseName` and `orgName`. */

@@ -1,6 +1,6 @@
 import { OPEN_CASE_STATUSES } from "../../domain/caseStatus.js";
 import { queryDocuments } from "../storage/documents.js";
-import { addCaseNames } from "./caseNames.js";
+import { addCaseNames } from "./relatedNames.js";
 
 // General tasks and those of open cases. Starting from the open cases keeps the cost independent
 // of how many are closed. A null `assigneeId` matches every task.

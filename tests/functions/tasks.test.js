@@ -235,6 +235,23 @@ describe("template tasks", () => {
     expect((await readTask(task)).dueAt).toBe(dueAt);
   });
 
+  test("a new case type adds its missing tasks and keeps the shared ones as they are", async () => {
+    const caseId = await director.createCase({ caseType: "burial" });
+    await staff.apply(getCompletion({ caseId, documentId: "template-certificate" }));
+
+    await director.apply({
+      mutationType: "updateCase",
+      caseId,
+      changedFields: { caseType: "cremation" },
+      baseValues: { caseType: "burial" },
+    });
+
+    expect(await readTaskStatuses(caseId)).toEqual({
+      "template-certificate": "done",
+      "template-permit": "open",
+    });
+  });
+
   test("a deleted template task does not return", async () => {
     const caseId = await director.createCase({ caseType: "cremation", dod: "2025-01-08" });
     await director.apply(getDeletion(getPermitTask(caseId)));
