@@ -61,10 +61,13 @@ const getDefaultEdit = (task, seedCase, now) => {
 
 const seedTemplateTasks = async ({ firestore, apply, now }, seedCase) => {
   const { id: caseId, orgId, openedAt } = seedCase;
-  const tasks = (await firestore.collection(`cases/${caseId}/tasks`).get()).docs.map(decodeSnapshot);
+  const tasks = (await firestore.collection(`cases/${caseId}/tasks`).get()).docs.map(
+    decodeSnapshot,
+  );
   const changesByAssigneeId = new Map();
   for (const task of tasks) {
-    const edit = TEMPLATE_TASK_EDITS[caseId]?.[task.templateId] ?? getDefaultEdit(task, seedCase, now);
+    const edit =
+      TEMPLATE_TASK_EDITS[caseId]?.[task.templateId] ?? getDefaultEdit(task, seedCase, now);
     if (!edit) continue;
     const change = {
       mutationType: "updateTask",
@@ -75,7 +78,10 @@ const seedTemplateTasks = async ({ firestore, apply, now }, seedCase) => {
       changedFields: toChangedFields(edit, now),
       createdAt: Math.max(openedAt, Math.min(task.dueAt - 9 * HOUR_MS, now - 2 * HOUR_MS)),
     };
-    changesByAssigneeId.set(edit.assigneeId, [...(changesByAssigneeId.get(edit.assigneeId) ?? []), change]);
+    changesByAssigneeId.set(edit.assigneeId, [
+      ...(changesByAssigneeId.get(edit.assigneeId) ?? []),
+      change,
+    ]);
   }
   // Each assignee takes their own tasks, which notifies nobody.
   for (const [assigneeId, changes] of changesByAssigneeId) {

@@ -46,7 +46,17 @@ const NotificationRouter = ({ children }) => {
       }
       runSave(() => markNotificationRead(session, tap.notificationId));
     }
-  }, [tap, isLocked, session, orgIds, orgId, readyOrgId, selectOrganisation, navigationRef, runSave]);
+  }, [
+    tap,
+    isLocked,
+    session,
+    orgIds,
+    orgId,
+    readyOrgId,
+    selectOrganisation,
+    navigationRef,
+    runSave,
+  ]);
 
   return (
     <OpenNotificationContext value={setTap}>

@@ -20,14 +20,25 @@ const NotificationRow = ({ notification, timeText, isFirst, isLast, onPress }) =
     .join(". ");
 
   return (
-    <GroupedRow isFirst={isFirst} isLast={isLast} label={label} onPress={onPress} style={styles.row}>
+    <GroupedRow
+      isFirst={isFirst}
+      isLast={isLast}
+      label={label}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Avatar icon={icon} tone={read ? "neutral" : "primary"} />
       <View style={styles.text}>
         <AppText>
           <AppText weight={read ? "medium" : "semibold"}>{senderName}</AppText> {actionText}
         </AppText>
         {Boolean(excerpt) && (
-          <AppText variant="label" weight="regular" color={read ? "textSecondary" : "text"} numberOfLines={2}>
+          <AppText
+            variant="label"
+            weight="regular"
+            color={read ? "textSecondary" : "text"}
+            numberOfLines={2}
+          >
             {excerpt}
           </AppText>
         )}

@@ -26,7 +26,8 @@ const toListItems = (groups) =>
   ]);
 
 const formatTaskDate = (task, now, timeZone) => {
-  if (isTaskDone(task)) return task.completedAt && formatRelativeDay(task.completedAt, now, timeZone);
+  if (isTaskDone(task))
+    return task.completedAt && formatRelativeDay(task.completedAt, now, timeZone);
   return task.dueAt && formatTaskDue(task.dueAt, now, timeZone);
 };
 
@@ -36,7 +37,10 @@ const TaskList = ({ tasks, getCaption, isReadOnly = false, header, footer, empty
   const now = useCurrentTime();
   const actions = useTaskActions();
   const contentStyle = useListContentStyle({ hasFloatingAction: !isReadOnly });
-  const items = useMemo(() => toListItems(groupTasks(tasks, now, timeZone)), [tasks, now, timeZone]);
+  const items = useMemo(
+    () => toListItems(groupTasks(tasks, now, timeZone)),
+    [tasks, now, timeZone],
+  );
   const listRef = useRef(null);
   useScrollToTop(listRef);
 

@@ -56,8 +56,8 @@ const NotificationSettingsScreen = ({ navigation }) => {
         <SectionLabel>Alerts for {organisation.name}</SectionLabel>
         <KindSwitches orgId={organisation.id} />
         <AppText variant="caption" color="textSecondary">
-          Everything still appears in the Notifications tab. An alert never shows a person’s name
-          or the text of a message.
+          Everything still appears in the Notifications tab. An alert never shows a person’s name or
+          the text of a message.
         </AppText>
         <AlertBanner
           tone="primary"

@@ -58,7 +58,8 @@ const AllTasks = () => {
       getCaption={(task) => `${formatSubject(task)} · ${formatAssignee(task, memberNames)}`}
       emptyState={{
         title: "No tasks yet",
-        message: "The tasks of open cases appear here, with general ones such as restocking the van.",
+        message:
+          "The tasks of open cases appear here, with general ones such as restocking the van.",
       }}
     />
   );
