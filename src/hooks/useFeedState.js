@@ -3,7 +3,7 @@ import { useIsFeedLive, useIsOnline } from "./useConnection";
 import { useLocalQuery } from "./useLocalQuery";
 import { useOrganisation } from "./useOrganisation";
 
-/** `isAwaitingFirstSync`: the phone is online, and has not received `collection` yet. */
+/** `isAwaitingFirstSync`: online without `collection` yet. Undefined until SQLite has answered. */
 export const useFeedState = (collection) => {
   const key = getFeedMarkerKey(useOrganisation().id, collection);
   const isOnline = useIsOnline();
@@ -14,7 +14,7 @@ export const useFeedState = (collection) => {
     watches: { collections: [SYNC_MARKERS] },
   });
   return {
-    isAwaitingFirstSync: isOnline && hasMarker === false,
+    isAwaitingFirstSync: hasMarker === undefined ? undefined : isOnline && !hasMarker,
     isRefreshing: isOnline && !isLive,
   };
 };

@@ -8,6 +8,7 @@ import SkeletonRows from "../common/SkeletonRows";
 /** Shows a skeleton during the first sync of `collection`, then `children` under a bar if stale. */
 const FeedLoader = ({ collection, children }) => {
   const { isAwaitingFirstSync, isRefreshing } = useFeedState(collection);
+  if (isAwaitingFirstSync === undefined) return null;
   return (
     <View style={styles.container}>
       <RefreshBar isVisible={isRefreshing} />

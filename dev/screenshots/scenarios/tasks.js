@@ -1,0 +1,49 @@
+export default async ({ page, capture, signIn }) => {
+  const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
+
+  await signIn("dana");
+  await page.getByText("Alder Creek Funeral Home").click();
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await page.getByText("Confirm organist").waitFor();
+  await capture("tasks-mine");
+
+  const { x, y } = await page.getByText("Restock the transfer van").boundingBox();
+  await page.mouse.move(x + 200, y + 10);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + 10, { steps: 8 });
+  await page.mouse.up();
+  await page.getByText("Task done").waitFor();
+  await capture("tasks-swiped");
+  await page.getByText("Task done").waitFor({ state: "hidden" });
+
+  await press("All tasks", "tab");
+  await capture("tasks-all");
+
+  await press("New task");
+  await capture("tasks-new");
+  await press("Add task");
+  await page.getByText("Enter what needs to be done").waitFor();
+  await press("Tomorrow", "checkbox");
+  await capture("tasks-new-error");
+  await press("Case");
+  await capture("tasks-new-case");
+  await page.getByText("María Guadalupe de la Cruz-Ng").last().click();
+  await press("Assigned to");
+  await capture("tasks-new-assignee");
+  await press("Priya Raman", "radio");
+  await page.getByLabel("Task", { exact: true }).fill("Confirm the interpreter for the visitation");
+  await press("Add task");
+
+  await press("My tasks", "tab");
+  await page.getByText("Get cremation permit").first().click();
+  await capture("tasks-edit");
+  await press("Delete task");
+  await capture("tasks-delete");
+  await press("Cancel");
+  await press(/Margaret O’Neill/);
+  await page.getByText("5 of 9 done").waitFor();
+  await capture("tasks-case");
+  await press("Overview", "tab");
+  await page.getByText("Next tasks").scrollIntoViewIfNeeded();
+  await capture("tasks-next");
+};
