@@ -13,7 +13,6 @@ const TaskRow = ({ task, caption, dateText, isOverdue, isFirst, isLast, isReadOn
   const isDone = isTaskDone(task);
   return (
     <SwipeToDone
-      testID={`swipe-${task.id}`}
       isEnabled={!isDone && !isReadOnly}
       onDone={() => actions.toggleTask(task)}
       style={[isFirst && styles.first, isLast && styles.last]}
