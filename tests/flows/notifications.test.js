@@ -27,11 +27,14 @@ const waitForAlert = async ({ adapters }) => {
   return adapters.pushGateway.presentedNotifications[0];
 };
 
-const findUnreadBadge = (count) => screen.findByRole("tab", { name: `Notifications, ${count} unread` });
+const findUnreadBadge = (count) =>
+  screen.findByRole("tab", { name: `Notifications, ${count} unread` });
 
 const waitUntilAllRead = () =>
   waitFor(async () =>
-    expect(await listServerDocuments("notifications", { userId: staff.id, read: false })).toEqual([]),
+    expect(await listServerDocuments("notifications", { userId: staff.id, read: false })).toEqual(
+      [],
+    ),
   );
 
 test("a tap in the inbox opens the case's tab and marks the notification read", async () => {

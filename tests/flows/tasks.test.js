@@ -113,7 +113,9 @@ test("closing a case removes its tasks from the list", async () => {
 
 test("Done shows ten tasks until more are requested", async () => {
   await Promise.all(
-    Array.from({ length: 11 }, (_, index) => addOwnTask({ title: `Task ${index}`, status: "done" })),
+    Array.from({ length: 11 }, (_, index) =>
+      addOwnTask({ title: `Task ${index}`, status: "done" }),
+    ),
   );
   await openTaskList();
   await waitFor(() => expect(screen.getAllByRole("checkbox")).toHaveLength(10));

@@ -10,7 +10,13 @@ const GROUP_TITLE = /^(Overdue|Today|Upcoming|No date|Done)$/;
 /** Creates a task on the server as `member`, and returns its id and path. */
 export const addTask = async (member, orgId, { caseId = null, ...changedFields }) => {
   const taskId = randomUUID();
-  await member.apply({ mutationType: "createTask", orgId, caseId, documentId: taskId, changedFields });
+  await member.apply({
+    mutationType: "createTask",
+    orgId,
+    caseId,
+    documentId: taskId,
+    changedFields,
+  });
   return { id: taskId, path: getTaskPath({ orgId, caseId, taskId }) };
 };
 
