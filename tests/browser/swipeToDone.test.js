@@ -1,6 +1,7 @@
 import { waitUntil } from "../support/backend.js";
 import { createTeam, readServerDocument } from "../support/mutations.js";
 import { openDevice, signIn } from "./support/index.js";
+import { swipeLeft } from "./support/swipeLeft.js";
 
 test("swiping a task completes it", async () => {
   const { orgId, director } = await createTeam();
@@ -12,12 +13,8 @@ test("swiping a task completes it", async () => {
   const { page } = await openDevice();
   await signIn(page, director);
   await page.getByRole("tab", { name: "Tasks" }).click();
-  const { x, y } = await page.getByText("Restock the van").boundingBox();
 
-  await page.mouse.move(x + 200, y);
-  await page.mouse.down();
-  await page.mouse.move(x, y, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page, page.getByText("Restock the van"));
 
   await page.getByRole("checkbox", { name: "Done: Restock the van", checked: true }).waitFor();
   const path = `organisations/${orgId}/tasks/van`;

@@ -1,6 +1,7 @@
 export default async ({ page, capture, signIn }) => {
   await signIn("dana");
   await page.getByText("Alder Creek Funeral Home").click();
+  await page.getByRole("button", { name: "Not now" }).click();
   await page.getByRole("tab", { name: /Notifications/ }).click();
   await page.getByText("Review the new price list").waitFor();
   await capture("notifications-inbox");

@@ -1,17 +1,16 @@
+import { swipeLeft } from "../../../tests/browser/support/swipeLeft.js";
+
 export default async ({ page, capture, signIn }) => {
   const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
 
   await signIn("dana");
   await page.getByText("Alder Creek Funeral Home").click();
+  await page.getByRole("button", { name: "Not now" }).click();
   await page.getByRole("tab", { name: "Tasks" }).click();
   await page.getByText("Confirm organist").waitFor();
   await capture("tasks-mine");
 
-  const { x, y } = await page.getByText("Restock the transfer van").boundingBox();
-  await page.mouse.move(x + 200, y + 10);
-  await page.mouse.down();
-  await page.mouse.move(x + 40, y + 10, { steps: 8 });
-  await page.mouse.up();
+  await swipeLeft(page, page.getByText("Restock the transfer van"));
   await page.getByText("Task done").waitFor();
   await capture("tasks-swiped");
   await page.getByText("Task done").waitFor({ state: "hidden" });
