@@ -1,0 +1,44 @@
+import { createMentionText, listMentionIds } from "../mentions.js";
+import { getMemberPath } from "../paths.js";
+import { getCaseTargetPath } from "../targetPath.js";
+import { createRejection } from "./errors.js";
+import { notifyMembers } from "./notifications.js";
+
+const MAX_EXCERPT_LENGTH = 140;
+
+const createExcerpt = (text) => {
+  const line = text.trim().replace(/\s+/g, " ");
+  if (line.length <= MAX_EXCERPT_LENGTH) return line;
+  // The cut must not leave half of a surrogate pair.
+  return `${line.slice(0, MAX_EXCERPT_LENGTH - 1).replace(/[\ud800-\udbff]$/, "")}…`;
+};
+
+/** Former staff pass, so that text written offline is not refused because someone has left. */
+export const assertInDirectory = async (store, orgId, userIds) => {
+  const members = await Promise.all(userIds.map((id) => store.get(getMemberPath(orgId, id))));
+  if (members.includes(null)) {
+    throw createRejection("unknown-member", "This names someone who is not in this organisation.");
+  }
+};
+
+/** The `mentions` and `mentionIds` to store beside `text`. */
+export const getMentionValues = (text, mentions) => {
+  const heldMentions = createMentionText(text, mentions).mentions;
+  return { mentions: heldMentions, mentionIds: listMentionIds(heldMentions) };
+};
+
+/**
+ * For a `finalize` step. The document at `path` lists in `notifiedIds` everyone whom it has
+ * notified, so a person who is removed and mentioned again is not notified twice.
+ */
+export const notifyOnce = async (store, mutation, context, { path, userIds, kind, tab, text }) => {
+  const { notifiedIds = [] } = await store.get(path);
+  const newIds = userIds.filter((userId) => !notifiedIds.includes(userId));
+  if (newIds.length === 0) return;
+  await store.update(path, { notifiedIds: [...notifiedIds, ...newIds] });
+  await notifyMembers(store, mutation, context, newIds, {
+    kind,
+    targetPath: getCaseTargetPath(mutation.caseId, tab),
+    excerpt: createExcerpt(text),
+  });
+};
