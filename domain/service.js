@@ -1,15 +1,14 @@
+import { tzName, tzOffset } from "@date-fns/tz";
+
 import { createMentionFields } from "./mentionFields.js";
 import { defineRecord } from "./records/defineRecord.js";
 import { createDateTimeField, createNameField, createTextField } from "./records/fields.js";
-import { formatZoned } from "./zonedTime.js";
 
 /** Returns a name such as "Central Standard Time", or null when the phone's clock agrees. */
 export const getDifferingZoneName = (epochMs, timeZone) => {
-  const phoneZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-  if (formatZoned(epochMs, phoneZone, "xxx") === formatZoned(epochMs, timeZone, "xxx")) return null;
-  return new Intl.DateTimeFormat("en-US", { timeZone, timeZoneName: "long" })
-    .formatToParts(epochMs)
-    .find(({ type }) => type === "timeZoneName").value;
+  const phoneOffsetMinutes = -new Date(epochMs).getTimezoneOffset();
+  if (tzOffset(timeZone, new Date(epochMs)) === phoneOffsetMinutes) return null;
+  return tzName(timeZone, new Date(epochMs));
 };
 
 const notes = createMentionFields({ name: "notes", label: "Notes", icon: "note-text-outline" });
