@@ -48,6 +48,8 @@ async function findViolations(page) {
 
 /** Saves the page as `<name>.png`, and prints its serious accessibility violations. */
 export async function capturePage(page, name, { allVariants }) {
+  // A phone has no pointer, so the last click must leave no hover highlight.
+  await page.mouse.move(0, 0);
   for (const variant of allVariants ? ALL_VARIANTS : [DEFAULT_VARIANT]) {
     const file = path.join(OUTPUT_DIRECTORY, `${name}${variant.suffix}.png`);
     await applyVariant(page, variant);
