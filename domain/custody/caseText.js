@@ -1,4 +1,6 @@
 import { formatCalendarDate, isCalendarDate } from "../calendarDate.js";
+import { formatPersonName } from "../personName.js";
+import { describeTag, formatTagCode, isOnBody } from "./tags.js";
 
 /** Returns "March 12, 1941 – January 8, 2027", or the one known date; null without either. */
 export const formatLifeDates = ({ dob, dod }) => {
@@ -14,3 +16,14 @@ export const formatCaseReference = ({ caseNumber }) =>
 
 /** Joins the `parts` that are not blank. */
 export const joinDetails = (parts) => parts.filter(Boolean).join(" · ");
+
+/** Says whose tag a failed identity check found. `holderCase` is the case of `tag`. */
+export const describeMismatch = ({ code, tag, holderCase }) => {
+  const tagName = `Tag ${formatTagCode(code)}`;
+  if (!tag) return `${tagName} is not assigned to anyone.`;
+  if (!holderCase) return `${tagName} belongs to another case.`;
+  const holder = `${formatPersonName(holderCase)} (${formatCaseReference(holderCase)})`;
+  return isOnBody(tag)
+    ? `${tagName} belongs to ${holder}.`
+    : `${tagName} is on “${describeTag(tag)}” of ${holder}, not on a decedent.`;
+};

@@ -172,35 +172,30 @@ export const CREMATION_CONFIRMATIONS = [
   },
 ];
 
-export const cremationRecord = defineEntry(
-  "Send to cremation",
-  [
-    createCodeField({ requiredMessage: "Scan the tag on the decedent" }),
-    createSelectField({
-      name: "pacemaker",
-      label: "Pacemaker or implant",
-      icon: "heart-flash",
-      options: PACEMAKER_OPTIONS,
-    }),
-    ...CREMATION_CONFIRMATIONS.map(({ name, label, icon }) =>
-      createSwitchField({ name, label, icon }),
-    ),
-    createSwitchField({ name: "isInHouse", label: "In-house", icon: "home-outline" }),
-    createLocationField({ label: "Crematory", requiredMessage: "Enter the crematory" }),
-  ],
-  [
-    {
-      fields: ["pacemaker"],
-      getError: ({ pacemaker }) =>
-        !isPacemakerCleared(pacemaker) &&
-        "Cremation can go ahead only when there is no pacemaker or it has been removed",
-    },
-    ...CREMATION_CONFIRMATIONS.map(({ name, requiredMessage }) => ({
-      fields: [name],
-      getError: (values) => !values[name] && requiredMessage,
-    })),
-  ],
-);
+const PACEMAKER_MESSAGE = "Cremation can go ahead only if the answer is No or Removed";
+
+const createConfirmationField = (declaration) =>
+  createSwitchField({
+    isRequired: true,
+    createSchema: () => z.literal(true, declaration.requiredMessage),
+    ...declaration,
+  });
+
+export const cremationRecord = defineEntry("Send to cremation", [
+  createCodeField({ requiredMessage: "Scan the tag on the decedent" }),
+  createSelectField({
+    name: "pacemaker",
+    label: "Pacemaker or implant",
+    icon: "heart-flash",
+    options: PACEMAKER_OPTIONS,
+    isRequired: true,
+    requiredMessage: PACEMAKER_MESSAGE,
+    createSchema: () => z.string().refine(isPacemakerCleared, PACEMAKER_MESSAGE),
+  }),
+  ...CREMATION_CONFIRMATIONS.map(createConfirmationField),
+  createSwitchField({ name: "isInHouse", label: "In-house", icon: "home-outline" }),
+  createLocationField({ label: "Crematory", requiredMessage: "Enter the crematory" }),
+]);
 
 export const voidRecord = defineEntry("Void entry", [
   createCodeField(),

@@ -23,3 +23,11 @@ export const canVoidEvent = (user, event) =>
 export const listLocations = (organisation, caseSummary) => [
   ...new Set([...organisation.locations, caseSummary?.placeOfDeath].filter(Boolean)),
 ];
+
+/** Returns the cremation step that a case has reached: "send", "receive", or null for neither. */
+export const getNextCremationStep = (caseSummary, tags) => {
+  const bodyStatus = tags.find(isOnBody)?.status;
+  if (bodyStatus === "sentToCremation") return "receive";
+  const mayBeCremated = (caseSummary.disposition ?? CREMATION) === CREMATION;
+  return bodyStatus === "inCare" && mayBeCremated ? "send" : null;
+};

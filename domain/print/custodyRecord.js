@@ -1,6 +1,7 @@
 import { formatCaseReference, formatLifeDates, joinDetails } from "../custody/caseText.js";
 import { describeTag, describeWhereabouts } from "../custody/tags.js";
 import { buildTimeline } from "../custody/timeline.js";
+import { getMemberName } from "../memberName.js";
 import { formatLegalName } from "../personName.js";
 import { formatZoned, formatZonedTime } from "../zonedTime.js";
 import { html } from "./html.js";
@@ -23,7 +24,7 @@ const renderTagRow = (tag) =>
     <td>${describeWhereabouts(tag)}</td>
   </tr>`;
 
-const renderEntryRow = ({ event, action, details, from, to, isVoided }, memberNames, timeZone) => {
+const renderEntryRow = ({ event, action, details, from, to, isVoided }, members, timeZone) => {
   const textClass = isVoided ? "voided" : "";
   const status = joinDetails([isVoided && "Voided", SYNC_NOTES[event.syncState]]);
   return html`<tr>
@@ -38,7 +39,7 @@ const renderEntryRow = ({ event, action, details, from, to, isVoided }, memberNa
     </td>
     <td class="${textClass}">${from}</td>
     <td class="${textClass}">${to}</td>
-    <td>${memberNames[event.userId]}</td>
+    <td>${getMemberName(members, event.userId)}</td>
   </tr>`;
 };
 
@@ -57,13 +58,13 @@ const renderTags = (tags) =>
       </tbody>
     </table>`;
 
-/** Every entry, oldest first and voided ones included. `memberNames` is keyed by user id. */
+/** Every entry, oldest first and voided ones included. */
 export const renderCustodyRecord = ({
   organisation,
   caseSummary,
   tags,
   events,
-  memberNames,
+  members,
   printedBy,
   printedAt,
 }) =>
@@ -89,7 +90,7 @@ export const renderCustodyRecord = ({
         </thead>
         <tbody>
           ${buildTimeline(events).map((entry) =>
-            renderEntryRow(entry, memberNames, organisation.timeZone),
+            renderEntryRow(entry, members, organisation.timeZone),
           )}
         </tbody>
       </table>

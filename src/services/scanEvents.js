@@ -1,5 +1,6 @@
 import { isCaseClosed } from "../../domain/caseStatus.js";
 import { createCaseRecordChange } from "./caseRecords.js";
+import { assertCodeIsUnassigned } from "./tags.js";
 
 // Each function takes the case that the screen showed, and the fields of domain/custody/records.js.
 
@@ -14,8 +15,13 @@ const createEventChange = (session, caseSummary, mutationType, changedFields) =>
 const createRecorder = (mutationType) => (session, caseSummary, fields) =>
   session.queue.enqueue(createEventChange(session, caseSummary, mutationType, fields));
 
-export const assignTag = createRecorder("assignTag");
-export const receiveRemains = createRecorder("receiveRemains");
+const createAssigner = (mutationType) => async (session, caseSummary, fields) => {
+  await assertCodeIsUnassigned(session, caseSummary.orgId, fields.code);
+  return createRecorder(mutationType)(session, caseSummary, fields);
+};
+
+export const assignTag = createAssigner("assignTag");
+export const receiveRemains = createAssigner("receiveRemains");
 export const checkInTag = createRecorder("checkInTag");
 export const releaseTag = createRecorder("releaseTag");
 export const recordIdentityCheck = createRecorder("verifyIdentity");

@@ -2,6 +2,7 @@ import { isTagConflict } from "../../domain/custody/tagConflict.js";
 import { custodyHandlers } from "../../domain/mutations/handlers/custody.js";
 import { readQueue } from "../storage/queueRows.js";
 import { linkQueueEntries } from "../sync/selectBatch.js";
+import { assertCodeIsUnassigned } from "./tags.js";
 
 /** The queue entries of the assignments whose code belongs to someone else. */
 export const listTagConflicts = async ({ database }, orgId) =>
@@ -32,6 +33,7 @@ export const discardConflictedMutations = async (session, assignment) => {
  * originals are discarded last, so that a crash in between loses nothing.
  */
 export const moveConflictToCode = async (session, assignment, code) => {
+  await assertCodeIsUnassigned(session, assignment.orgId, code);
   const mutations = await listConflictedMutations(session, assignment);
   const changes = mutations.map(({ id, dependsOn, changedFields, ...change }) => ({
     ...change,

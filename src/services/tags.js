@@ -1,10 +1,12 @@
 import {
   encodeGeneratedCode,
+  formatTagCode,
   GENERATED_CODE_LENGTH,
   getTagPath,
   sortTags,
 } from "../../domain/custody/tags.js";
 import { getCasePath } from "../../domain/paths.js";
+import { formatPersonName } from "../../domain/personName.js";
 import { listCaseDocuments, listOpenDocuments, readDocument } from "../storage/documents.js";
 
 /** Returns `{ tag, caseSummary }`, both null for an unassigned `code`. Two primary-key reads. */
@@ -12,6 +14,16 @@ export const lookUpTag = async ({ database }, orgId, code) => {
   const tag = await readDocument(database, getTagPath(orgId, code));
   if (!tag?.caseId) return { tag: null, caseSummary: null };
   return { tag, caseSummary: await readDocument(database, getCasePath(tag.caseId)) };
+};
+
+/** Rejects with a `userMessage` when this phone knows `code` as someone's tag. */
+export const assertCodeIsUnassigned = async (session, orgId, code) => {
+  const { tag, caseSummary } = await lookUpTag(session, orgId, code);
+  if (!tag) return;
+  const holderName = caseSummary ? formatPersonName(caseSummary) : "another case";
+  throw Object.assign(new Error(`Tag is already assigned: id=${tag.id} caseId=${tag.caseId}`), {
+    userMessage: `Tag ${formatTagCode(code)} is already assigned to ${holderName}. Use another tag.`,
+  });
 };
 
 export const listTagsInCare = async ({ database }, caseId) =>

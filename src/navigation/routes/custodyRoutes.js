@@ -1,1 +1,17 @@
-export const custodyRoutes = {};
+import AssignTagScreen from "../../screens/custody/AssignTagScreen";
+import InOurCareScreen from "../../screens/custody/InOurCareScreen";
+import ReceiveRemainsScreen from "../../screens/custody/ReceiveRemainsScreen";
+import ReleaseTagScreen from "../../screens/custody/ReleaseTagScreen";
+import SendToCremationScreen from "../../screens/custody/SendToCremationScreen";
+import VerifyIdentityScreen from "../../screens/custody/VerifyIdentityScreen";
+import VoidEntryScreen from "../../screens/custody/VoidEntryScreen";
+
+export const custodyRoutes = {
+  AssignTag: AssignTagScreen,
+  InOurCare: InOurCareScreen,
+  ReceiveRemains: ReceiveRemainsScreen,
+  ReleaseTag: ReleaseTagScreen,
+  SendToCremation: SendToCremationScreen,
+  VerifyIdentity: VerifyIdentityScreen,
+  VoidEntry: VoidEntryScreen,
+};

@@ -1,3 +1,53 @@
-const ScanScreen = () => null;
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+
+import { createRepeatFilter } from "../../../domain/custody/readFilter";
+import ActionButton from "../../components/common/ActionButton";
+import TagConflictBanners from "../../components/custody/TagConflictBanners";
+import TagScanner from "../../components/custody/TagScanner";
+import TagSheet from "../../components/custody/TagSheet";
+import { useAdapters } from "../../hooks/useAdapters";
+
+const ScanScreen = ({ navigation }) => {
+  const { clock, haptics } = useAdapters();
+  const isFocused = useIsFocused();
+  const [code, setCode] = useState(null);
+  const [repeatFilter] = useState(() => createRepeatFilter(clock.getMonotonicTime));
+
+  const handleCameraCode = async (scannedCode) => {
+    if (!repeatFilter.acceptCode(scannedCode)) return;
+    setCode(scannedCode);
+    await haptics.notifySuccess();
+  };
+
+  const openAssignment = () => {
+    repeatFilter.resetCode(code);
+    setCode(null);
+    navigation.navigate("AssignTag", { code });
+  };
+
+  return (
+    <>
+      <TagScanner
+        title="Scan"
+        hint="Hold a tag inside the frame"
+        hasCode={code !== null}
+        onCameraCode={handleCameraCode}
+        onTypedCode={setCode}
+      >
+        <TagConflictBanners />
+        <ActionButton
+          variant="tonal"
+          icon="account-group-outline"
+          label="In our care"
+          onPress={() => navigation.navigate("InOurCare")}
+        />
+      </TagScanner>
+      {code !== null && isFocused && (
+        <TagSheet key={code} code={code} onAssign={openAssignment} onClose={() => setCode(null)} />
+      )}
+    </>
+  );
+};
 
 export default ScanScreen;

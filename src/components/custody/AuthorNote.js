@@ -1,0 +1,11 @@
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import AppText from "../common/AppText";
+
+/** Phones are shared, so every custody entry says beforehand whose name it will carry. */
+const AuthorNote = () => (
+  <AppText variant="caption" color="textSecondary" isCentered>
+    Recording as {useCurrentUser().displayName}
+  </AppText>
+);
+
+export default AuthorNote;

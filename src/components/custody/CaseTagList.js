@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { isCaseClosed } from "../../../domain/caseStatus";
+import { joinDetails } from "../../../domain/custody/caseText";
+import { getNextCremationStep } from "../../../domain/custody/rules";
+import {
+  describeTag,
+  describeWhereabouts,
+  formatTagCode,
+  getTagIcon,
+} from "../../../domain/custody/tags";
+import ActionSheet from "../common/ActionSheet";
+import Card from "../common/Card";
+import DetailRow from "../common/DetailRow";
+import EmptyState from "../common/EmptyState";
+import MenuRow from "../common/MenuRow";
+import SectionLabel from "../common/SectionLabel";
+import TagSheet from "./TagSheet";
+
+const STEPS = {
+  assign: { route: "AssignTag", icon: "tag-plus-outline", label: "Tag the decedent or an item" },
+  send: { route: "SendToCremation", icon: "fire", label: "Send to cremation" },
+  receive: { route: "ReceiveRemains", icon: "archive-outline", label: "Receive cremated remains" },
+};
+
+const CLOSED_MESSAGE = "Nothing is tagged on this case.";
+const OPEN_MESSAGE = "Tag the decedent and each belonging to record where they are.";
+
+/** The case's tags, with the ways to add one and the next step of a cremation. */
+const CaseTagList = ({ caseSummary, tags }) => {
+  const navigation = useNavigation();
+  const [selectedCode, setSelectedCode] = useState(null);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  const isEditable = !isCaseClosed(caseSummary);
+  const cremationStep = isEditable && getNextCremationStep(caseSummary, tags);
+
+  const toAction = ({ route, icon, label }) => ({
+    icon,
+    label,
+    onPress: () => navigation.navigate(route, { caseId: caseSummary.id }),
+  });
+
+  return (
+    <>
+      <SectionLabel
+        action={
+          isEditable && {
+            label: "Add",
+            "aria-label": "Add to tracking",
+            onPress: () => setIsAddSheetOpen(true),
+          }
+        }
+      >
+        Tags
+      </SectionLabel>
+      <Card hasRows>
+        {tags.length === 0 && (
+          <EmptyState
+            isCompact
+            icon="tag-outline"
+            title="No tags yet"
+            message={isEditable ? OPEN_MESSAGE : CLOSED_MESSAGE}
+            action={isEditable && { ...toAction(STEPS.assign), label: "Add a tag" }}
+          />
+        )}
+        {tags.map((tag) => (
+          <DetailRow
+            key={tag.id}
+            icon={getTagIcon(tag)}
+            iconColor={tag.isInCare ? "primary" : "textSecondary"}
+            label={joinDetails([describeTag(tag), formatTagCode(tag.code)])}
+            value={describeWhereabouts(tag)}
+            onPress={() => setSelectedCode(tag.code)}
+          />
+        ))}
+        {cremationStep && <MenuRow {...toAction(STEPS[cremationStep])} />}
+      </Card>
+      <ActionSheet
+        isOpen={isAddSheetOpen}
+        title="Add to tracking"
+        actions={[STEPS.assign, STEPS.receive].map(toAction)}
+        onClose={() => setIsAddSheetOpen(false)}
+      />
+      {selectedCode && (
+        <TagSheet isInCase code={selectedCode} onClose={() => setSelectedCode(null)} />
+      )}
+    </>
+  );
+};
+
+export default CaseTagList;

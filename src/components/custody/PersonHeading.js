@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatLifeDates } from "../../../domain/custody/caseText";
+import { formatPersonName } from "../../../domain/personName";
+import { spacing } from "../../constants/theme";
+import AppText from "../common/AppText";
+
+/** The name and dates, large enough to compare with a tag at arm's length. */
+const PersonHeading = ({ caseSummary, isCentered }) => {
+  const lifeDates = formatLifeDates(caseSummary);
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="title" isCentered={isCentered} style={styles.name}>
+        {formatPersonName(caseSummary)}
+      </AppText>
+      {Boolean(lifeDates) && (
+        <AppText variant="rowTitle" weight="regular" color="textSecondary" isCentered={isCentered}>
+          {lifeDates}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  name: { fontSize: 28, lineHeight: 34 },
+});
+
+export default PersonHeading;

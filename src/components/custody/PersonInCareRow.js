@@ -1,0 +1,39 @@
+import { StyleSheet, View } from "react-native";
+
+import { joinDetails } from "../../../domain/custody/caseText";
+import { formatDuration } from "../../../domain/custody/inCare";
+import { describeTag, formatTagCode } from "../../../domain/custody/tags";
+import { formatPersonName } from "../../../domain/personName";
+import { spacing } from "../../constants/theme";
+import AppText from "../common/AppText";
+import GroupedRow from "../common/GroupedRow";
+import Pill from "../common/Pill";
+
+const PersonInCareRow = ({ person: { tag, caseSummary, hasNamesake }, time, ...rowProps }) => (
+  <GroupedRow style={styles.row} {...rowProps}>
+    <View style={styles.text}>
+      <AppText variant="rowTitle">{formatPersonName(caseSummary)}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {joinDetails([
+          tag.isCrematedRemains && describeTag(tag),
+          caseSummary.caseNumber,
+          formatTagCode(tag.code),
+        ])}
+      </AppText>
+      {hasNamesake && (
+        <Pill tone="warning" icon="alert-outline" label="Same last name" style={styles.pill} />
+      )}
+    </View>
+    <AppText variant="label" weight="regular" color="textSecondary">
+      {formatDuration(time - tag.locationSinceAt)}
+    </AppText>
+  </GroupedRow>
+);
+
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-start" },
+  text: { flex: 1, gap: 1 },
+  pill: { alignSelf: "flex-start", marginTop: spacing.xs },
+});
+
+export default PersonInCareRow;

@@ -1,0 +1,116 @@
+import { useState } from "react";
+
+import { formatCaseReference, formatLifeDates, joinDetails } from "../../../domain/custody/caseText";
+import { assignmentRecord } from "../../../domain/custody/records";
+import { isChecklistRequiredAt, listLocations } from "../../../domain/custody/rules";
+import { formatTagCode, isOnBody } from "../../../domain/custody/tags";
+import { formatPersonName } from "../../../domain/personName";
+import CasePickerSheet from "../../components/cases/CasePickerSheet";
+import Card from "../../components/common/Card";
+import SelectField from "../../components/common/SelectField";
+import CaseCaption from "../../components/custody/CaseCaption";
+import EntryFormPage from "../../components/custody/EntryFormPage";
+import LocationField from "../../components/custody/LocationField";
+import RadioChips from "../../components/custody/RadioChips";
+import ScanStep from "../../components/custody/ScanStep";
+import TagCodeField from "../../components/custody/TagCodeField";
+import useEntryForm from "../../components/custody/useEntryForm";
+import RecordFields from "../../components/form/RecordFields";
+import { useCase } from "../../hooks/useDocuments";
+import { useOrganisation } from "../../hooks/useOrganisation";
+import { useRecordFormValue } from "../../hooks/useRecordFormValue";
+import { useCaseTags } from "../../hooks/useTags";
+import { assignTag } from "../../services/scanEvents";
+
+const saveAssignment = async (session, caseSummary, fields) => {
+  if (!caseSummary) {
+    throw Object.assign(new Error("Cannot assign a tag: caseSummary is null"), {
+      userMessage: "Choose the case that this tag belongs to.",
+    });
+  }
+  await assignTag(session, caseSummary, fields);
+};
+
+const CaseField = ({ caseSummary, onSelect }) => {
+  const [isPickerOpen, setIsPickerOpen] = useState(!caseSummary);
+  return (
+    <Card>
+      <SelectField
+        label="Case"
+        value={caseSummary && formatPersonName(caseSummary)}
+        hint={
+          caseSummary &&
+          joinDetails([formatCaseReference(caseSummary), formatLifeDates(caseSummary)])
+        }
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <CasePickerSheet
+        isOpen={isPickerOpen}
+        onSelect={({ id }) => onSelect(id)}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Card>
+  );
+};
+
+/** Opens with a `code` from Scan and asks for the case, or with a `caseId` and asks for the code. */
+const AssignTagScreen = ({ route: { params } }) => {
+  const organisation = useOrganisation();
+  const [caseId, setCaseId] = useState(params.caseId ?? null);
+  const [isScanning, setIsScanning] = useState(false);
+  const caseSummary = useCase(caseId);
+  const isRemoval = !useCaseTags(caseId)?.some(isOnBody);
+
+  const form = useEntryForm({
+    record: assignmentRecord,
+    caseSummary,
+    values: {
+      code: params.code ?? null,
+      kind: isRemoval ? "decedent" : null,
+      location: (isRemoval && caseSummary?.placeOfDeath) || null,
+    },
+    draftKey: `assignTag/${params.caseId ?? params.code}`,
+    saveEntry: saveAssignment,
+    getConfirmation: ({ code }) => `Tag ${formatTagCode(code)} assigned`,
+  });
+  const kind = useRecordFormValue(form, "kind");
+
+  const acceptCode = (code) => {
+    form.setValue("code", code);
+    setIsScanning(false);
+  };
+
+  if (isScanning) {
+    return (
+      <ScanStep hint="Scan the new tag" onCode={acceptCode} onClose={() => setIsScanning(false)} />
+    );
+  }
+
+  const locations = listLocations(organisation, caseSummary).filter(
+    (location) => !isChecklistRequiredAt(organisation, { kind }, location),
+  );
+  // At a removal the place of death is the likely answer, so it comes first.
+  const orderedLocations = [...new Set([form.storedValues.location, ...locations].filter(Boolean))];
+  const renderInputs = {
+    code: (props) => (
+      <TagCodeField {...props} onScan={params.code ? undefined : () => setIsScanning(true)} />
+    ),
+    kind: (props) => <RadioChips {...props} options={props.field.options} />,
+    location: (props) => <LocationField {...props} locations={orderedLocations} />,
+  };
+
+  return (
+    <EntryFormPage title="Assign tag" form={form} saveLabel="Assign tag">
+      {params.code && <CaseField caseSummary={caseSummary} onSelect={setCaseId} />}
+      {params.caseId && caseSummary && <CaseCaption caseSummary={caseSummary} />}
+      <RecordFields
+        form={form}
+        hasTitles={false}
+        fieldNames={["code", "kind", ...(kind === "item" ? ["label"] : []), "location"]}
+        renderInputs={renderInputs}
+      />
+    </EntryFormPage>
+  );
+};
+
+export default AssignTagScreen;
