@@ -27,7 +27,9 @@ const groupBy = (items, getKey) => {
 };
 
 const listNamesakeGroups = (people) => {
-  const cases = [...new Map(people.map(({ caseSummary }) => [caseSummary.id, caseSummary])).values()];
+  const cases = [
+    ...new Map(people.map(({ caseSummary }) => [caseSummary.id, caseSummary])).values(),
+  ];
   const casesByLastName = groupBy(cases, ({ lastName }) => normalizeSearchText(lastName));
   return [...casesByLastName.values()].filter((namesakes) => namesakes.length > 1);
 };

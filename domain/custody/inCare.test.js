@@ -23,7 +23,11 @@ test("people are grouped in the organisation's order, longest stay first", () =>
 
 test("a person with two tags and an item is listed once, as nobody's namesake", () => {
   const summary = summarizeCare(
-    [createEntry("a", "Bell"), createEntry("a", "Bell"), createEntry("a", "Bell", { kind: "item" })],
+    [
+      createEntry("a", "Bell"),
+      createEntry("a", "Bell"),
+      createEntry("a", "Bell", { kind: "item" }),
+    ],
     [],
   );
 

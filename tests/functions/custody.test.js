@@ -174,8 +174,14 @@ describe("a tagged decedent", () => {
     const envelope = setHoursAgo(1);
 
     await staff.apply(
-      margaret.createCheckIn({ location: "Chapel" }, { ...envelope, documentId: `z${randomUUID()}` }),
-      margaret.createCheckIn({ location: "Cooler" }, { ...envelope, documentId: `a${randomUUID()}` }),
+      margaret.createCheckIn(
+        { location: "Chapel" },
+        { ...envelope, documentId: `z${randomUUID()}` },
+      ),
+      margaret.createCheckIn(
+        { location: "Cooler" },
+        { ...envelope, documentId: `a${randomUUID()}` },
+      ),
     );
 
     expect((await margaret.readTag()).lastLocation).toBe("Cooler");

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createReadConfirmer } from "../../../domain/custody/readFilter";
 import { columnStyle, radius, spacing } from "../../constants/theme";
 import { useAdapters } from "../../hooks/useAdapters";
+import { useIsLocked } from "../../hooks/useIsLocked";
 import ActionButton from "../common/ActionButton";
 import BottomSheet from "../common/BottomSheet";
 import HeaderBar from "../common/HeaderBar";
@@ -34,6 +35,7 @@ const CameraPage = ({
   const insets = useSafeAreaInsets();
   const { camera, clock } = useAdapters();
   const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const [confirmRead] = useState(() => createReadConfirmer(clock.getMonotonicTime));
@@ -62,7 +64,7 @@ const CameraPage = ({
 
   return (
     <View style={[styles.page, { backgroundColor: colors.camera }]}>
-      {isPermitted && isFocused && (
+      {isPermitted && isFocused && !isLocked && (
         <camera.Scanner
           isTorchOn={isTorchOn}
           onRead={handleRead}

@@ -10,7 +10,8 @@ import CodeEntry from "./CodeEntry";
 
 const NO_PERMISSION = {
   title: "Camera access is off",
-  message: "Laurel uses the camera only to read tags. Allow it in Settings, or type the code below.",
+  message:
+    "Laurel uses the camera only to read tags. Allow it in Settings, or type the code below.",
 };
 
 const CAMERA_FAILURE = {

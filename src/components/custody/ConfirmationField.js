@@ -5,7 +5,13 @@ import FieldFrame from "../common/FieldFrame";
 
 const ConfirmationField = ({ label, description, value, error, onChange }) => (
   <FieldFrame error={error} style={styles.frame}>
-    <CheckRow label={label} description={description} isChecked={value} onChange={onChange} style={styles.row} />
+    <CheckRow
+      label={label}
+      description={description}
+      isChecked={value}
+      onChange={onChange}
+      style={styles.row}
+    />
   </FieldFrame>
 );
 

@@ -74,7 +74,12 @@ const OpenConflictSheet = ({ entry: { mutation, result }, onClose }) => {
             isCompact
             actions={[
               { label: "Try again", variant: "text", onPress: retryAssignment },
-              { label: "Discard", variant: "text", color: "error", onPress: () => setStep("discard") },
+              {
+                label: "Discard",
+                variant: "text",
+                color: "error",
+                onPress: () => setStep("discard"),
+              },
             ]}
           />
         </>

@@ -1,6 +1,10 @@
 import { useState } from "react";
 
-import { formatCaseReference, formatLifeDates, joinDetails } from "../../../domain/custody/caseText";
+import {
+  formatCaseReference,
+  formatLifeDates,
+  joinDetails,
+} from "../../../domain/custody/caseText";
 import { assignmentRecord } from "../../../domain/custody/records";
 import { isChecklistRequiredAt, listLocations } from "../../../domain/custody/rules";
 import { formatTagCode, isOnBody } from "../../../domain/custody/tags";

@@ -1,0 +1,147 @@
+import { getTagPath } from "../../../domain/custody/tags.js";
+
+const createSteps = (page) => {
+  const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
+  return {
+    press,
+    waitForText: (text) => page.getByText(text).filter({ visible: true }).last().waitFor(),
+    fill: (label, text) => page.getByRole("textbox", { name: label }).fill(text),
+    scan: async (code) => {
+      await page.waitForFunction(() => globalThis.laurelDev.camera.isScannerMounted());
+      await page.evaluate((data) => {
+        const { camera } = globalThis.laurelDev;
+        camera.emitRead(data);
+        camera.emitRead(data);
+      }, code);
+    },
+  };
+};
+
+const captureScan = async ({ capture }, { press, scan, fill, waitForText }) => {
+  await press("Scan", "tab");
+  await waitForText("Hold a tag inside the frame");
+  await capture("custody-scan");
+  await scan("FH-00123");
+  await press("Preparation room", "radio");
+  await capture("custody-scan-result");
+  await press("More");
+  await capture("custody-scan-locations");
+  await press(/^Close$/);
+  await press("Enter code");
+  await fill("Tag code", "fh-00124");
+  await capture("custody-enter-code");
+  await press("Find tag");
+  await waitForText("Description");
+  await capture("custody-scan-item");
+  await press(/^Release$/);
+  await press("Record release");
+  await capture("custody-release");
+  await press(/^Close$/);
+  await scan("FH-00119");
+  await waitForText("Check in at…");
+  await capture("custody-scan-long-name");
+  await press(/^Close$/);
+};
+
+const captureTracking = async ({ capture }, { press, scan, fill, waitForText }) => {
+  await press("In our care");
+  await waitForText("2 people named Greene");
+  await capture("custody-in-our-care");
+  await press(/Margaret O’Neill/);
+  await waitForText("Identity verified");
+  await capture("custody-tracking");
+  await press("Print");
+  await capture("custody-print");
+  await press(/^Close$/);
+
+  await press("Verify identity");
+  await capture("custody-verify");
+  await scan("FH-00119");
+  await waitForText("Not a match");
+  await capture("custody-verify-mismatch");
+  await press("Scan again");
+  await scan("FH-00123");
+  await waitForText(/^Match$/);
+  await capture("custody-verify-match");
+  await press("Done");
+
+  await press(/Transfer van to Cooler A/);
+  await capture("custody-entry");
+  await press("Void this entry");
+  await fill("Reason", "Scanned at the wrong cooler");
+  await capture("custody-void");
+  await press("Void entry");
+  await waitForText(/^Voided$/);
+  await capture("custody-tracking-voided");
+};
+
+const captureCremation = async ({ capture }, { press, scan, waitForText }) => {
+  await press("Send to cremation");
+  await waitForText("1. Identity");
+  await capture("custody-cremation");
+  await press("Scan the decedent’s tag");
+  await scan("FH-00117");
+  await press("Send to cremation");
+  await capture("custody-cremation-errors");
+  await press("Scan the decedent’s tag");
+  await scan("FH-00123");
+  await press("Removed", "radio");
+  for (const name of [/Authorisation/, /Permit/, /Belongings/]) await press(name, "checkbox");
+  await press("In-house", "radio");
+  await capture("custody-cremation-complete");
+  await press("Send to cremation");
+  await press("Receive cremated remains");
+  await capture("custody-remains");
+  await press("Generate a code");
+  await waitForText("The tag must show exactly this code.");
+  await capture("custody-remains-code");
+  await press(/^Close$/);
+  await press("Back");
+  await press("Back");
+};
+
+const captureConflict = async ({ capture, setOffline, admin }, { press, scan, waitForText }) => {
+  await setOffline(true);
+  await scan("FH-00130");
+  await waitForText("This tag is not assigned");
+  await capture("custody-scan-unknown");
+  await press("Assign to case");
+  await press(/Ruth Takahashi/);
+  await capture("custody-assign");
+  await press("Assign tag");
+  await waitForText("Tag FH-00130 assigned");
+
+  const otherTag = await admin.firestore.doc(getTagPath("alder-creek", "FH-00119")).get();
+  await admin.firestore
+    .doc(getTagPath("alder-creek", "FH-00130"))
+    .set({ ...otherTag.data(), code: "FH-00130" });
+  await setOffline(false);
+  await waitForText("was assigned twice");
+  await capture("custody-conflict");
+  await press("Use a new tag");
+  await press("Generate a code");
+  await capture("custody-conflict-new-tag");
+  await press(/^Close$/);
+  await press(/^Close$/);
+  await capture("custody-scan-conflict");
+};
+
+export default async (context) => {
+  const { page, capture, signIn } = context;
+  const steps = createSteps(page);
+  await signIn();
+  for (const captureFeature of [captureScan, captureTracking, captureCremation, captureConflict]) {
+    await captureFeature(context, steps);
+  }
+
+  await steps.press("Cases", "tab");
+  await page.evaluate(() => globalThis.laurelDev.camera.setPermission("blocked"));
+  await steps.press("Scan", "tab");
+  await steps.waitForText("Camera access is off");
+  await capture("custody-camera-denied");
+  await steps.press("Cases", "tab");
+  await steps.press(/^Ruth Takahashi/);
+  await steps.press("Tracking", "tab");
+  await steps.waitForText("No tags yet");
+  await capture("custody-tracking-conflict");
+};
