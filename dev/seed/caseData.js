@@ -3,6 +3,7 @@ import { seedCases } from "./cases.js";
 import { seedCustody } from "./custody.js";
 import { seedFamily } from "./family.js";
 import { seedNotes } from "./notes.js";
+import { seedPins } from "./pins.js";
 import { createSeeder } from "./seeder.js";
 import { seedTasks } from "./tasks.js";
 
@@ -10,7 +11,7 @@ import { seedTasks } from "./tasks.js";
 export const seedCaseData = async ({ firestore, now }) => {
   const seeder = createSeeder({ firestore, now });
   const cases = await seedCases(seeder);
-  for (const seedFeature of [seedNotes, seedTasks, seedFamily, seedCustody]) {
+  for (const seedFeature of [seedNotes, seedTasks, seedFamily, seedCustody, seedPins]) {
     await seedFeature(seeder, cases);
   }
   // Last, because a closed case accepts no further change.

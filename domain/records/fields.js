@@ -8,6 +8,8 @@
  *   byCountry           declaration overrides, e.g. `{ CA: { label: "SIN" } }`
  *   group               key in the record's `groups`; its fields count as one in a conflict
  *   isSensitive         masked wherever it is formatted
+ *   isOmittedFromAudit  the audit event names the field without its values
+ *   isHidden            has no input of its own in a form
  *   isHalfWidth         shares a form row with the next half-width field
  *   isHiddenWhenBlank   has no "Not recorded" row in the read view
  *   allowsUnknown       accepts "Unknown" in place of a value

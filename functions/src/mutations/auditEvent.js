@@ -4,8 +4,8 @@ import { getCaseChildPath } from "../../../domain/paths.js";
 const listChanges = (record, changedFields, previousDocument) =>
   (record?.fields ?? [])
     .filter(({ name }) => name in changedFields)
-    .map(({ name, isSensitive }) =>
-      isSensitive
+    .map(({ name, isSensitive, isOmittedFromAudit }) =>
+      isSensitive || isOmittedFromAudit
         ? { field: name }
         : { field: name, from: previousDocument?.[name] ?? null, to: changedFields[name] },
     );

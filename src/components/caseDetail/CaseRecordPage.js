@@ -34,8 +34,7 @@ const CaseRecordPage = ({ caseId, collection, rowProps }) => {
       {isEditable && (
         <FloatingAction
           icon="pencil-outline"
-          label="Edit"
-          aria-label={editTitle}
+          label={editTitle}
           isAboveTabBar={false}
           onPress={() => openForm()}
         />

@@ -11,7 +11,9 @@ const getVisibleSections = ({ record, context }, sectionIds, fieldNames) =>
     .filter(({ id }) => sectionIds?.includes(id) ?? true)
     .map((section) => ({
       ...section,
-      fields: section.fields.filter(({ name }) => fieldNames?.includes(name) ?? true),
+      fields: section.fields.filter(
+        ({ name, isHidden }) => !isHidden && (fieldNames?.includes(name) ?? true),
+      ),
     }))
     .filter(({ fields }) => fields.length > 0);
 
