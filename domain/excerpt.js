@@ -1,0 +1,9 @@
+const MAX_EXCERPT_LENGTH = 140;
+
+/** The start of `text` on one line, for a notification. */
+export const createExcerpt = (text) => {
+  const line = text.trim().replace(/\s+/g, " ");
+  if (line.length <= MAX_EXCERPT_LENGTH) return line;
+  // The cut must not leave half of a surrogate pair.
+  return `${line.slice(0, MAX_EXCERPT_LENGTH - 1).replace(/[\ud800-\udbff]$/, "")}…`;
+};
