@@ -118,7 +118,7 @@ const seedHistory = async (seeder, { id: caseId, orgId, openedAt, placeOfDeath }
 };
 
 export const seedCustody = async (seeder, cases) => {
-  await Promise.all(
-    cases.filter(({ id }) => id in HISTORIES).map((seedCase) => seedHistory(seeder, seedCase)),
-  );
+  for (const seedCase of cases.filter(({ id }) => id in HISTORIES)) {
+    await seedHistory(seeder, seedCase);
+  }
 };
