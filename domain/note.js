@@ -15,47 +15,6 @@ const APPEND_SEPARATOR = "\n\n";
 
 export const getNotePath = (caseId, noteId) => getCaseChildPath(caseId, "notes", noteId);
 
-const defineNoteRecord = (bodyDeclaration, leadingFields = []) => {
-  const { fields, groups } = createMentionFields({
-    name: "body",
-    icon: "note-text-outline",
-    isRequired: true,
-    ...bodyDeclaration,
-  });
-  return defineRecord({
-    sections: [{ id: "note", fields: [...leadingFields, ...fields] }],
-    groups,
-  });
-};
-
-export const noteRecord = defineNoteRecord({ label: "Note", requiredMessage: "Write the note" });
-
-export const appendRecord = defineNoteRecord({
-  label: "Addition",
-  requiredMessage: "Write what you want to add",
-});
-
-/** Its context also has `members`, the staff directory, and `coworkerOptions`, those to offer. */
-export const coworkerTagRecord = defineNoteRecord(
-  { label: "Message", requiredMessage: "Write a message" },
-  [
-    createMultiSelectField({
-      name: "taggedIds",
-      label: "Coworkers",
-      icon: "account-multiple-outline",
-      placeholder: "Choose who to tag",
-      isRequired: true,
-      requiredMessage: "Choose at least one coworker",
-      options: ({ coworkerOptions }) => coworkerOptions,
-      format: (userIds, { members }) =>
-        [userIds]
-          .flat()
-          .map((userId) => getMemberName(members, userId))
-          .join(", "),
-    }),
-  ],
-);
-
 export const getNoteText = ({ body, mentions }) => createMentionText(body, mentions);
 
 /** Returns the `body` and `mentions` of `note` with those of `addition` as a new paragraph. */
@@ -80,3 +39,50 @@ export const countNotesByOthers = (caseSummary, userId) =>
   Object.entries(caseSummary.noteCountByAuthor ?? {})
     .filter(([authorId]) => authorId !== userId)
     .reduce((total, [, count]) => total + count, 0);
+
+const defineNoteRecord = ({ leadingFields = [], rules, ...bodyDeclaration }) => {
+  const { fields, groups } = createMentionFields({
+    name: "body",
+    icon: "note-text-outline",
+    isRequired: true,
+    ...bodyDeclaration,
+  });
+  const sections = [{ id: "note", fields: [...leadingFields, ...fields] }];
+  return defineRecord({ sections, groups, rules });
+};
+
+export const noteRecord = defineNoteRecord({ label: "Note", requiredMessage: "Write the note" });
+
+/** Its context also has `note`, the note that is added to. */
+export const appendRecord = defineNoteRecord({
+  label: "Addition",
+  requiredMessage: "Write what you want to add",
+  rules: [
+    {
+      fields: ["body"],
+      getError: (addition, { note }) => getAppendError(note, addition),
+    },
+  ],
+});
+
+/** Its context also has `members`, the staff directory, and `coworkerOptions`, those to offer. */
+export const coworkerTagRecord = defineNoteRecord({
+  label: "Message",
+  requiredMessage: "Write a message",
+  leadingFields: [
+    createMultiSelectField({
+      name: "taggedIds",
+      label: "Coworkers",
+      icon: "account-multiple-outline",
+      placeholder: "Choose who to tag",
+      isRequired: true,
+      requiredMessage: "Choose at least one coworker",
+      options: ({ coworkerOptions }) => coworkerOptions,
+      format: (userIds, { members }) =>
+        [userIds]
+          .flat()
+          .map((userId) => getMemberName(members, userId))
+          .join(", "),
+    }),
+  ],
+});

@@ -1,3 +1,24 @@
-const NotesTab = () => null;
+import { useRef } from "react";
+
+import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
+import NoteComposer from "../../components/notes/NoteComposer";
+import NoteList from "../../components/notes/NoteList";
+import { useIsCaseEditable } from "../../hooks/useIsCaseEditable";
+
+const NotesTab = ({ route }) => {
+  const { caseId } = route.params;
+  const listRef = useRef(null);
+  const isEditable = useIsCaseEditable(caseId);
+  const scrollToNewest = () => listRef.current?.scrollToOffset({ offset: 0 });
+
+  return (
+    <>
+      <CaseDetailLoader caseId={caseId} collection="notes">
+        <NoteList ref={listRef} caseId={caseId} isEditable={isEditable} />
+      </CaseDetailLoader>
+      {isEditable && <NoteComposer caseId={caseId} onAdded={scrollToNewest} />}
+    </>
+  );
+};
 
 export default NotesTab;

@@ -1,0 +1,1 @@
+export const ROLE_LABELS = { director: "Funeral director", staff: "Staff", admin: "Administrator" };
