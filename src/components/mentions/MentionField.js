@@ -20,7 +20,7 @@ const MentionField = ({ form, label, value, error, onChange, inputRef }) => {
     <MentionInput
       value={createMentionText(value, storedMentions)}
       onChange={changeValue}
-      inputRef={inputRef}
+      onPick={() => inputRef.current.focus()}
     >
       {({ inputProps, picker, summary }) => (
         <>
@@ -30,6 +30,7 @@ const MentionField = ({ form, label, value, error, onChange, inputRef }) => {
             hint={summary ?? "Type @ to mention a coworker."}
             error={error}
             inputStyle={styles.input}
+            ref={inputRef}
             {...inputProps}
           />
           {picker && (

@@ -21,9 +21,9 @@ const describeMentions = (mentions) => {
 /**
  * Edits `value`, a `{ text, mentions }`. `children({ inputProps, picker, summary })` lays it out:
  * `inputProps` go to a text input, `picker` is the staff picker while "@" is being completed, and
- * `summary` names who is mentioned.
+ * `summary` names who is mentioned. `onPick` returns the focus to the input.
  */
-const MentionInput = ({ value, onChange, inputRef, children }) => {
+const MentionInput = ({ value, onChange, onPick, children }) => {
   const coworkers = useCoworkers();
   const [cursorIndex, setCursorIndex] = useState(0);
   // Set only after a pick: a selection that is always controlled fights the keyboard.
@@ -52,12 +52,11 @@ const MentionInput = ({ value, onChange, inputRef, children }) => {
     setCursorIndex(change.cursorIndex);
     setForcedSelection({ start: change.cursorIndex, end: change.cursorIndex });
     onChange(change.value);
-    inputRef.current.focus();
+    onPick();
   };
 
   return children({
     inputProps: {
-      ref: inputRef,
       value: value.text,
       selection: forcedSelection,
       onChangeText: changeText,

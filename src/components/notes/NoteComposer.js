@@ -67,7 +67,11 @@ const NoteComposer = ({ caseId, onAdded }) => {
     );
 
   return (
-    <MentionInput value={{ text, mentions }} onChange={changeText} inputRef={inputRef}>
+    <MentionInput
+      value={{ text, mentions }}
+      onChange={changeText}
+      onPick={() => inputRef.current.focus()}
+    >
       {({ inputProps, picker, summary }) => (
         <ComposerBar
           sendLabel="Add note"
@@ -79,6 +83,7 @@ const NoteComposer = ({ caseId, onAdded }) => {
           <ComposerInput
             aria-label="New note"
             placeholder="Add a note or @mention"
+            ref={inputRef}
             {...inputProps}
           />
         </ComposerBar>
