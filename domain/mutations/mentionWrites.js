@@ -1,17 +1,9 @@
+import { createExcerpt } from "../excerpt.js";
 import { createMentionText, listMentionIds } from "../mentions.js";
 import { getMemberPath } from "../paths.js";
 import { getCaseTargetPath } from "../targetPath.js";
 import { createRejection } from "./errors.js";
 import { notifyMembers } from "./notifications.js";
-
-const MAX_EXCERPT_LENGTH = 140;
-
-const createExcerpt = (text) => {
-  const line = text.trim().replace(/\s+/g, " ");
-  if (line.length <= MAX_EXCERPT_LENGTH) return line;
-  // The cut must not leave half of a surrogate pair.
-  return `${line.slice(0, MAX_EXCERPT_LENGTH - 1).replace(/[\ud800-\udbff]$/, "")}…`;
-};
 
 /** Former staff pass, so that text written offline is not refused because someone has left. */
 export const assertInDirectory = async (store, orgId, userIds) => {

@@ -8,7 +8,7 @@ import { useCaseDocuments } from "./useDocuments";
 
 const { pageSize } = COLLECTIONS.notes;
 
-/** A case's notes, newest first. `showOlderNotes` adds a page, from the server if need be. */
+/** A case's notes, newest first. `showOlderPage` adds a page, from the server if need be. */
 export const useNotePages = (caseId) => {
   const isOnline = useIsOnline();
   const [limit, setLimit] = useState(pageSize);
@@ -16,16 +16,16 @@ export const useNotePages = (caseId) => {
   const { hasOlderPage, fetchOlderPage } = useCaseDetailState(caseId, "notes");
   const pageFetch = useMutation({ mutationFn: fetchOlderPage });
 
-  const showOlderNotes = () => {
+  const showOlderPage = () => {
     if (notes?.length === limit) setLimit(limit + pageSize);
     if (hasOlderPage && isOnline && !pageFetch.isPending) pageFetch.mutate();
   };
 
   return {
-    notes,
+    documents: notes,
     hasOlderPage,
     isFetching: pageFetch.isPending,
     hasFailed: pageFetch.isError,
-    showOlderNotes,
+    showOlderPage,
   };
 };

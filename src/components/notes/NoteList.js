@@ -34,7 +34,7 @@ const NoteList = ({ caseId, isEditable, ref }) => {
   const formatTime = useTimeFormatter();
   const contentStyle = useListContentStyle();
   const blockedEntries = useBlockedChanges();
-  const { notes, hasOlderNotes, showOlderNotes } = useNotePages(caseId);
+  const { documents: notes, ...paging } = useNotePages(caseId);
   // The id outlasts `isOpen`, so that the sheet keeps its note while it closes.
   const [menu, setMenu] = useState({ noteId: null, isOpen: false });
   const [reviewedMutationId, setReviewedMutationId] = useState(null);
@@ -61,12 +61,12 @@ const NoteList = ({ caseId, isEditable, ref }) => {
         ref={ref}
         data={notes}
         renderItem={renderNote}
-        onEndReached={showOlderNotes}
+        onEndReached={paging.showOlderPage}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}
         ListEmptyComponent={notes && <NoNotesState isEditable={isEditable} />}
-        ListFooterComponent={hasOlderNotes ? <OlderNotesFooter onPress={showOlderNotes} /> : null}
+        ListFooterComponent={paging.hasOlderPage ? <OlderNotesFooter {...paging} /> : null}
       />
       {menuNote && (
         <NoteActionsSheet

@@ -38,8 +38,7 @@ const ServiceTab = ({ navigation, route }) => {
       {service && isEditable && (
         <FloatingAction
           icon="pencil-outline"
-          label="Edit"
-          aria-label="Edit service details"
+          label="Edit service details"
           isAboveTabBar={false}
           onPress={() => openForm()}
         />
