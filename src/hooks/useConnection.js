@@ -9,9 +9,15 @@ export const useIsOnline = () => {
   return useSyncExternalStore(connection.subscribe, () => connection.getSnapshot().isOnline);
 };
 
-/** True while the listener on `collection` is connected and has delivered everything. */
-export const useIsFeedLive = (collection) => {
+/** True while the listeners on all `collections` are connected and have delivered everything. */
+export const useAreFeedsLive = (collections) => {
   const { feedStates } = useSession().sync;
-  const key = getFeedMarkerKey(useOrganisation().id, collection);
-  return useSyncExternalStore(feedStates.subscribe, () => feedStates.getSnapshot()[key] === true);
+  const orgId = useOrganisation().id;
+  return useSyncExternalStore(feedStates.subscribe, () =>
+    collections.every(
+      (collection) => feedStates.getSnapshot()[getFeedMarkerKey(orgId, collection)],
+    ),
+  );
 };
+
+export const useIsFeedLive = (collection) => useAreFeedsLive([collection]);

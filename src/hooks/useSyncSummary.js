@@ -1,4 +1,5 @@
-import { useIsFeedLive, useIsOnline } from "./useConnection";
+import { LIVE_COLLECTIONS } from "../../domain/collections";
+import { useAreFeedsLive, useIsOnline } from "./useConnection";
 import { useQueueCounts } from "./useQueuedChanges";
 
 const formatChangeCount = (count) => (count === 1 ? "1 change" : `${count} changes`);
@@ -7,7 +8,7 @@ const formatChangeCount = (count) => (count === 1 ? "1 change" : `${count} chang
 export const useSyncSummary = () => {
   const { waiting = 0, conflict = 0, failed = 0 } = useQueueCounts() ?? {};
   const isOnline = useIsOnline();
-  const isLive = useIsFeedLive("cases");
+  const isLive = useAreFeedsLive(LIVE_COLLECTIONS);
   const blockedCount = conflict + failed;
   const summarize = (icon, tone, title) => ({ icon, tone, title, blockedCount });
 

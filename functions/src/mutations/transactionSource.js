@@ -11,6 +11,8 @@ export const createTransactionSource = async (firestore, transaction, preloadPat
     get: async (path) =>
       decodeSnapshot(snapshotByPath.get(path) ?? (await transaction.get(firestore.doc(path)))),
 
+    // The query runs outside the transaction, so that only its matches are locked and not an index
+    // range. The case or counter that the caller has read keeps new matches from appearing.
     find: async (collection, filters) => {
       let query = COLLECTIONS[collection].isNested
         ? firestore.collectionGroup(collection)
@@ -18,7 +20,10 @@ export const createTransactionSource = async (firestore, transaction, preloadPat
       for (const [field, value] of Object.entries(filters)) {
         query = query.where(field, Array.isArray(value) ? "in" : "==", value);
       }
-      return (await transaction.get(query)).docs.map(decodeSnapshot);
+      const { docs } = await query.select().get();
+      if (docs.length === 0) return [];
+      const matches = await transaction.getAll(...docs.map(({ ref }) => ref));
+      return matches.map(decodeSnapshot).filter(Boolean);
     },
   };
 };

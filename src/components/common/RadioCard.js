@@ -14,6 +14,7 @@ const RadioCard = ({ caption, label, description, isSelected, onPress, style }) 
   return (
     <Touchable
       role="radio"
+      aria-label={[caption, label, description].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.card, stateStyle, style]}

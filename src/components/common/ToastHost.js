@@ -10,7 +10,7 @@ import Avatar from "./Avatar";
 import useAnnouncement from "./useAnnouncement";
 
 // Clears the main tab bar and a form's footer.
-const BOTTOM_BAR_CLEARANCE = 84;
+const BOTTOM_BAR_CLEARANCE = 140;
 
 const TONE_ICONS = {
   primary: "bell-outline",
