@@ -20,6 +20,13 @@ export const formatAge = (dob, dod) => {
   return `${age.count} ${age.unit}${age.count === 1 ? "" : "s"}`;
 };
 
+/** Returns "Aged 85", "Aged 1 month" or "Aged under 1 day"; null when the age is not known. */
+export const describeAge = (dob, dod) => {
+  const age = getAge(dob, dod);
+  if (!age) return null;
+  return `Aged ${age.unit === "year" ? age.count : formatAge(dob, dod).toLowerCase()}`;
+};
+
 /** Returns "1941–2027", "Born 1941" or "Died 2027"; null without either date. */
 export const formatLifeYears = (dob, dod) => {
   const birthYear = isCalendarDate(dob) && splitCalendarDate(dob).year;

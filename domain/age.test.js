@@ -1,4 +1,4 @@
-import { formatAge, formatLifeYears } from "./age.js";
+import { describeAge, formatAge, formatLifeYears } from "./age.js";
 
 test.each([
   ["2027-01-08", "2027-01-08", "Under 1 day"],
@@ -21,4 +21,13 @@ test.each([
   [null, null, null],
 ])("the years from %s to %s read %s", (dob, dod, expected) => {
   expect(formatLifeYears(dob, dod)).toBe(expected);
+});
+
+test.each([
+  ["1954-06-02", "2027-01-06", "Aged 72"],
+  ["2026-10-02", "2027-01-06", "Aged 3 months"],
+  ["2027-01-06", "2027-01-06", "Aged under 1 day"],
+  ["Unknown", "2027-01-06", null],
+])("born %s and died %s is described as %s", (dob, dod, expected) => {
+  expect(describeAge(dob, dod)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { getCertificateProgress } from "./certificate.js";
+import { getCertificateProgress, listMissingDraftItems } from "./certificate.js";
 
 const US = { country: "US" };
 const getMissingFields = (values, context = US) =>
@@ -34,3 +34,15 @@ test.each(["countyOfDeath", "armedForces", "hispanicOrigin", "race"])(
     expect(getMissingFields({}, { country: "CA" })).not.toContain(field);
   },
 );
+
+test.each(["dod", "placeOfDeath", "countyOfDeath"])(
+  "a pre-need case is not asked for %s",
+  (field) => {
+    expect(getMissingFields({}, { ...US, isPreNeed: true })).not.toContain(field);
+  },
+);
+
+test("a draft with only a last name lacks a first name and a date of death", () => {
+  const labels = listMissingDraftItems({ lastName: "Greene" }).map(({ label }) => label);
+  expect(labels).toEqual(["First name", "Date of death"]);
+});

@@ -197,7 +197,7 @@ export const demographicsRecord = defineRecord({
           name: "disposition",
           label: "Disposition",
           icon: "flower-outline",
-          options: DISPOSITION_OPTIONS,
+          options: ({ country }) => DISPOSITION_OPTIONS[country],
         }),
         createTextField({
           name: "dispositionPlace",

@@ -84,14 +84,12 @@ export const HISPANIC_ORIGIN_OPTIONS = toOptions([
   UNKNOWN,
 ]);
 
-export const DISPOSITION_OPTIONS = toOptions([
-  "Burial",
-  CREMATION,
-  "Donation",
-  "Entombment",
-  "Removal from state",
-  "Other",
-]);
+const DISPOSITIONS = ["Burial", CREMATION, "Donation", "Entombment"];
+
+export const DISPOSITION_OPTIONS = {
+  US: toOptions([...DISPOSITIONS, "Removal from state", "Other"]),
+  CA: toOptions([...DISPOSITIONS, "Removal from province", "Other"]),
+};
 
 export const ID_TYPE_OPTIONS = toOptions([
   "Driver's licence",

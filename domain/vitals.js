@@ -1,4 +1,4 @@
-import { formatAge } from "./age.js";
+import { describeAge } from "./age.js";
 import { formatCalendarDate, isCalendarDate } from "./calendarDate.js";
 import {
   formatGovernmentNumber,
@@ -23,11 +23,6 @@ import {
   createTextField,
   createTimeField,
 } from "./records/fields.js";
-
-const describeAge = ({ dob, dod }) => {
-  const age = formatAge(dob, dod);
-  return age && `Age: ${age}`;
-};
 
 const NAME_PART = { icon: "account-outline", group: "name", isHalfWidth: true };
 const ID_PART = {
@@ -78,11 +73,12 @@ export const vitalsRecord = defineRecord({
           label: "Date of death",
           icon: "calendar-outline",
           isPastOnly: true,
-          describe: describeAge,
+          describe: ({ dob, dod }) => describeAge(dob, dod),
         }),
         createSelectField({
           name: "dodQualifier",
-          label: "If the date is not exact",
+          label: "Date qualifier",
+          hint: "Leave blank if the date of death is exact",
           icon: "calendar-question-outline",
           options: DATE_QUALIFIER_OPTIONS,
           isHiddenWhenBlank: true,
@@ -129,7 +125,7 @@ export const vitalsRecord = defineRecord({
     },
     {
       id: "death",
-      title: "Place and cause",
+      title: "Details of death",
       fields: [
         createTextField({
           name: "placeOfDeath",
@@ -154,6 +150,7 @@ export const vitalsRecord = defineRecord({
           icon: "map-marker-radius-outline",
           input: "place",
           countries: ["US"],
+          allowsUnknown: true,
         }),
         createMultilineField({
           name: "causeOfDeath",

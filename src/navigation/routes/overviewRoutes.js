@@ -1,1 +1,4 @@
-export const overviewRoutes = {};
+import HistoryScreen from "../../screens/history/HistoryScreen";
+import FirstCallScreen from "../../screens/overview/FirstCallScreen";
+
+export const overviewRoutes = { FirstCall: FirstCallScreen, History: HistoryScreen };

@@ -1,3 +1,59 @@
-const OverviewTab = () => null;
+import { isCaseClosed } from "../../../domain/caseStatus";
+import { findDecedentTag } from "../../../domain/custody/decedentTag";
+import { isPreNeedType } from "../../../domain/newCaseForm";
+import Card from "../../components/common/Card";
+import RefreshBar from "../../components/common/RefreshBar";
+import ScrollPage from "../../components/common/ScrollPage";
+import LatestNoteCard from "../../components/notes/LatestNoteCard";
+import CareAlerts from "../../components/overview/CareAlerts";
+import CaseLinksCard from "../../components/overview/CaseLinksCard";
+import CertificateCard from "../../components/overview/CertificateCard";
+import DraftCard from "../../components/overview/DraftCard";
+import FirstCallCard from "../../components/overview/FirstCallCard";
+import ServiceRow from "../../components/overview/ServiceRow";
+import WhereaboutsRow from "../../components/overview/WhereaboutsRow";
+import NextTasksCard from "../../components/tasks/NextTasksCard";
+import { useCaseDetailState } from "../../hooks/useCaseDetailState";
+import { useCase, useCaseDocuments } from "../../hooks/useDocuments";
+import { useLoadedCaseRecord } from "../../hooks/useLoadedCaseRecord";
+import { useOrganisation } from "../../hooks/useOrganisation";
+
+// There is no CaseDetailLoader here: the alerts come from the case summary, and must show even
+// when the phone holds none of the details.
+const OverviewTab = ({ route }) => {
+  const { caseId } = route.params;
+  const organisation = useOrganisation();
+  const caseSummary = useCase(caseId);
+  const vitals = useLoadedCaseRecord(caseId, "vitals");
+  const demographics = useLoadedCaseRecord(caseId, "demographics");
+  const intake = useLoadedCaseRecord(caseId, "intake");
+  const tags = useCaseDocuments(caseId, "tags");
+  const { isRefreshing } = useCaseDetailState(caseId, "tags");
+  if (!caseSummary || !tags) return null;
+
+  const records = { caseSummary, vitals, demographics };
+  const decedentTag = findDecedentTag(tags);
+  const isPreNeed = isPreNeedType(organisation, caseSummary.caseType);
+  const isAwaitingRemoval = !decedentTag && !isCaseClosed(caseSummary);
+
+  return (
+    <>
+      <RefreshBar isVisible={isRefreshing} />
+      <ScrollPage>
+        <CareAlerts caseSummary={caseSummary} />
+        {isAwaitingRemoval && intake && <FirstCallCard caseId={caseId} intake={intake} />}
+        {caseSummary.status === "draft" && !isPreNeed && <DraftCard caseSummary={caseSummary} />}
+        <Card hasRows>
+          {(decedentTag || !isPreNeed) && <WhereaboutsRow caseId={caseId} tag={decedentTag} />}
+          <ServiceRow caseSummary={caseSummary} />
+        </Card>
+        <CertificateCard {...records} isPreNeed={isPreNeed} />
+        <NextTasksCard caseId={caseId} />
+        <LatestNoteCard caseId={caseId} />
+        <CaseLinksCard {...records} />
+      </ScrollPage>
+    </>
+  );
+};
 
 export default OverviewTab;

@@ -1,0 +1,71 @@
+const LONG_NAME = {
+  firstName: "María Guadalupe",
+  lastName: "de la Cruz-Ng Fernández-Villaseñor",
+};
+
+export default async ({ page, capture, signIn, setOffline, admin }) => {
+  const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
+  const reveal = (text) => page.getByText(text).last().scrollIntoViewIfNeeded();
+  const openCase = async (name) => {
+    await page.getByPlaceholder("Search name or case number").fill(name);
+    await press(new RegExp(name));
+    await page.getByText("Vitals worksheet").waitFor();
+  };
+  const goBack = () => press(/^Back$/);
+
+  await admin.firestore.doc("cases/maria-guadalupe-de-la-cruz-ng").update({
+    ...LONG_NAME,
+    pacemaker: "unknown",
+    embalmingPermission: "refused",
+    embalmingDecidedBy: "Alejandro de la Cruz-Ng Fernández",
+    infectionPrecautions: "C. difficile; gown and gloves for every transfer",
+    serviceLocation: "Our Lady of Guadalupe Parish Church and Community Hall",
+  });
+  await signIn();
+
+  await openCase("Margaret");
+  await capture("overview");
+  await reveal("Who changed what, and when");
+  await capture("overview-end");
+  await press(/^History/);
+  await page.getByText("Identity check").waitFor();
+  await capture("history");
+  await page.mouse.move(190, 500);
+  await page.mouse.wheel(0, 9000);
+  await capture("history-end");
+  await goBack();
+  await press("Add Father’s name");
+  await page.getByText("Marriage and parents").waitFor();
+  await capture("overview-missing-item");
+  await press("Close");
+  await goBack();
+
+  await openCase("Ruth");
+  await capture("overview-first-call");
+  await reveal("Industry");
+  await capture("overview-certificate");
+  await press(/^First call and care/);
+  await page.getByText("Care alerts").waitFor();
+  await capture("first-call");
+  await press("Edit Care alerts");
+  await capture("first-call-edit");
+  await press("Close");
+  await goBack();
+  await goBack();
+
+  for (const [name, state] of [
+    ["Guadalupe", "long"],
+    ["Vivian", "pre-need"],
+    ["Raymond", "closed"],
+  ]) {
+    await openCase(name);
+    await capture(`overview-${state}`);
+    await goBack();
+  }
+
+  await openCase("Samuel");
+  await setOffline(true);
+  await press(/^History/);
+  await page.getByText("History needs a connection").waitFor();
+  await capture("history-offline");
+};
