@@ -1,1 +1,7 @@
-export const familyRoutes = {};
+import EditContactScreen from "../../screens/family/EditContactScreen";
+import FamilyContactsScreen from "../../screens/family/FamilyContactsScreen";
+
+export const familyRoutes = {
+  FamilyContacts: FamilyContactsScreen,
+  EditContact: EditContactScreen,
+};

@@ -1,0 +1,72 @@
+import { useState } from "react";
+
+import { BLANK_CONTACT, contactRecord } from "../../../domain/family/contact";
+import { useOrganisation } from "../../hooks/useOrganisation";
+import { useRecordContext } from "../../hooks/useRecordContext";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useSaveAction } from "../../hooks/useSaveAction";
+import { useSession } from "../../hooks/useSession";
+import { addContact, removeContact, updateContact } from "../../services/family";
+import ActionButton from "../common/ActionButton";
+import ConfirmSheet from "../common/ConfirmSheet";
+import RecordFields from "../form/RecordFields";
+import RecordFormPage from "../form/RecordFormPage";
+
+const RemoveContactButton = ({ contact, onRemoved }) => {
+  const runSave = useSaveAction();
+  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+
+  const confirmRemoval = async () => {
+    setIsConfirmOpen(false);
+    if (await runSave((session) => removeContact(session, contact))) onRemoved();
+  };
+
+  return (
+    <>
+      <ActionButton
+        variant="text"
+        color="error"
+        icon="account-remove-outline"
+        label="Remove contact"
+        onPress={() => setIsConfirmOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmOpen}
+        title="Remove this contact?"
+        message={`${contact.name} will be removed from this case for everyone. Messages are kept.`}
+        confirmLabel="Remove"
+        isDestructive
+        onConfirm={confirmRemoval}
+        onClose={() => setIsConfirmOpen(false)}
+      />
+    </>
+  );
+};
+
+/** Without `contact` it adds one. */
+const ContactForm = ({ caseId, contact, onClose }) => {
+  const session = useSession();
+  const orgId = useOrganisation().id;
+  const form = useRecordForm({
+    record: contactRecord,
+    values: contact ?? BLANK_CONTACT,
+    draftKey: contact?.path ?? `newContact/${caseId}`,
+    context: useRecordContext(),
+    onSave: async (edit) => {
+      if (!contact) await addContact(session, { orgId, caseId }, edit.values);
+      else if (Object.keys(edit.changedFields).length > 0) {
+        await updateContact(session, contact, edit);
+      }
+      onClose();
+    },
+  });
+
+  return (
+    <RecordFormPage form={form}>
+      <RecordFields form={form} />
+      {contact && <RemoveContactButton contact={contact} onRemoved={onClose} />}
+    </RecordFormPage>
+  );
+};
+
+export default ContactForm;

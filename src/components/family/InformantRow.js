@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useContacts } from "../../hooks/useContacts";
+import DetailRow from "../common/DetailRow";
+import CallButton from "./CallButton";
+
+/** The informant, or the first family contact while there is none. */
+const InformantRow = ({ caseId }) => {
+  const navigation = useNavigation();
+  const contacts = useContacts(caseId);
+  const contact = contacts?.[0];
+  const role = contact && !contact.isInformant ? "Family contact" : "Informant";
+
+  return (
+    <DetailRow
+      icon="account-outline"
+      label={[role, contact?.relationship].filter(Boolean).join(" · ")}
+      value={contact?.name}
+      blankText={contacts ? "Not recorded" : "Not on this phone yet"}
+      onPress={() => navigation.navigate("FamilyContacts", { caseId })}
+      trailing={contact?.phone ? <CallButton contact={contact} /> : null}
+    />
+  );
+};
+
+export default InformantRow;

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../constants/theme";
+import ActionButton from "../common/ActionButton";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
+
+const DELIVERY_STATES = {
+  queued: { label: "Queued", icon: "clock-outline", color: "textSecondary" },
+  sent: { label: "Sent", icon: "check", color: "textSecondary" },
+  failed: { label: "Not delivered", icon: "alert-circle-outline", color: "error" },
+  rejected: { label: "Not accepted", icon: "alert-circle-outline", color: "error" },
+};
+
+const getDeliveryState = ({ direction, state, syncState }) => {
+  if (direction === "in") return null;
+  return DELIVERY_STATES[syncState === "failed" ? "rejected" : state];
+};
+
+const MessageCaption = ({ message, senderName, time, action }) => {
+  const deliveryState = getDeliveryState(message);
+  const color = deliveryState?.color ?? "textSecondary";
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" color={color} style={styles.text}>
+        {[senderName, time, deliveryState?.label].filter(Boolean).join(" · ")}
+      </AppText>
+      {deliveryState && <Icon name={deliveryState.icon} size={15} color={color} />}
+      {action && <ActionButton variant="text" isCompact style={styles.action} {...action} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  text: { flexShrink: 1 },
+  // The touch target is taller than the caption.
+  action: { marginVertical: -spacing.md, paddingHorizontal: spacing.xs },
+});
+
+export default MessageCaption;

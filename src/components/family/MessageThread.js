@@ -1,0 +1,138 @@
+import { useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { getMemberName } from "../../../domain/memberName";
+import { formatRelativeDay } from "../../../domain/relativeDay";
+import { formatZonedTime, getZonedDate } from "../../../domain/zonedTime";
+import { spacing } from "../../constants/theme";
+import { useCaseDocumentPages } from "../../hooks/useCaseDocumentPages";
+import { useIsOnline } from "../../hooks/useConnection";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useCase } from "../../hooks/useDocuments";
+import { useMembers } from "../../hooks/useMembers";
+import { useOrganisation } from "../../hooks/useOrganisation";
+import { useBlockedChanges } from "../../hooks/useQueuedChanges";
+import { useSaveAction } from "../../hooks/useSaveAction";
+import { markAnswered, retryMessage } from "../../services/family";
+import ActionButton from "../common/ActionButton";
+import AppText from "../common/AppText";
+import useColumnInset from "../common/useColumnInset";
+import ChangeSheet from "../sync/ChangeSheet";
+import MessageBubble from "./MessageBubble";
+import MessageCaption from "./MessageCaption";
+import NoMessagesState from "./NoMessagesState";
+
+// A new message moves the thread only for a reader who is already at its end.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+const ThreadLabel = ({ children }) => (
+  <AppText variant="caption" color="textSecondary" isCentered style={styles.label}>
+    {children}
+  </AppText>
+);
+
+const EarlierMessagesButton = ({ onPress }) =>
+  useIsOnline() ? (
+    <ActionButton variant="text" isCompact label="Show earlier messages" onPress={onPress} />
+  ) : (
+    <ThreadLabel>Earlier messages need a connection.</ThreadLabel>
+  );
+
+/** Inverted: the newest message has index 0 and is drawn at the bottom. */
+const MessageThread = ({ caseId, isEditable, ref }) => {
+  const userId = useCurrentUser().id;
+  const { timeZone } = useOrganisation();
+  const members = useMembers();
+  const currentTime = useCurrentTime();
+  const caseSummary = useCase(caseId);
+  const blockedEntries = useBlockedChanges();
+  const runSave = useSaveAction();
+  const paddingHorizontal = useColumnInset();
+  const [reviewedMutationId, setReviewedMutationId] = useState(null);
+  const {
+    documents: messages,
+    hasOlderPage,
+    showOlderPage,
+  } = useCaseDocumentPages(caseId, "messages");
+
+  if (!messages) return null;
+  if (messages.length === 0) return <NoMessagesState isEditable={isEditable} />;
+
+  const getAction = (message) => {
+    const blockedEntry = blockedEntries.find(({ mutation }) => mutation.documentId === message.id);
+    if (blockedEntry) {
+      return { label: "Review", onPress: () => setReviewedMutationId(blockedEntry.mutation.id) };
+    }
+    if (!isEditable) return null;
+    if (message.state === "failed" && message.authorId === userId) {
+      return {
+        label: "Retry",
+        onPress: () => runSave((session) => retryMessage(session, message)),
+      };
+    }
+    if (message === messages[0] && message.direction === "in" && caseSummary?.isAwaitingReply) {
+      const onPress = () => runSave((session) => markAnswered(session, caseSummary));
+      return { label: "No reply needed", onPress };
+    }
+    return null;
+  };
+
+  const getSenderName = ({ direction, authorId, senderName }) => {
+    if (direction === "in") return senderName ?? "Family";
+    return authorId === userId ? "You" : getMemberName(members, authorId);
+  };
+
+  const isFirstOfDay = (message, olderMessage) =>
+    !olderMessage ||
+    getZonedDate(olderMessage.sentAt, timeZone) !== getZonedDate(message.sentAt, timeZone);
+
+  const renderMessage = ({ item: message, index }) => (
+    <View>
+      {isFirstOfDay(message, messages[index + 1]) && (
+        <ThreadLabel>{formatRelativeDay(message.sentAt, currentTime, timeZone)}</ThreadLabel>
+      )}
+      <MessageBubble message={message}>
+        <MessageCaption
+          message={message}
+          senderName={getSenderName(message)}
+          time={formatZonedTime(message.sentAt, timeZone)}
+          action={getAction(message)}
+        />
+      </MessageBubble>
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        ref={ref}
+        inverted
+        aria-label="Messages"
+        data={messages}
+        renderItem={renderMessage}
+        onEndReached={showOlderPage}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingHorizontal }]}
+        ListFooterComponent={
+          hasOlderPage ? <EarlierMessagesButton onPress={showOlderPage} /> : null
+        }
+      />
+      <ChangeSheet
+        entries={blockedEntries}
+        mutationId={reviewedMutationId}
+        onClose={() => setReviewedMutationId(null)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Starts a short thread at the top of the screen.
+  content: { flexGrow: 1, justifyContent: "flex-end", paddingVertical: spacing.xs },
+  label: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});
+
+export default MessageThread;

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from "react-native";
+
+import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
+import EmptyState from "../../components/common/EmptyState";
+import FloatingAction from "../../components/common/FloatingAction";
+import HeaderBar from "../../components/common/HeaderBar";
+import ScrollPage from "../../components/common/ScrollPage";
+import ContactCard from "../../components/family/ContactCard";
+import ConnectionStrip from "../../components/sync/ConnectionStrip";
+import { useContacts } from "../../hooks/useContacts";
+import { useIsCaseEditable } from "../../hooks/useIsCaseEditable";
+
+const FamilyContactsScreen = ({ navigation, route }) => {
+  const { caseId } = route.params;
+  const contacts = useContacts(caseId);
+  const isEditable = useIsCaseEditable(caseId);
+  const openForm = (contactId) => navigation.navigate("EditContact", { caseId, contactId });
+
+  return (
+    <View style={styles.screen}>
+      <HeaderBar title="Family contacts" onBack={() => navigation.goBack()} />
+      <ConnectionStrip />
+      <CaseDetailLoader caseId={caseId} collection="family">
+        <ScrollPage hasFloatingAction={isEditable}>
+          {contacts?.length === 0 && (
+            <EmptyState
+              icon="account-heart-outline"
+              title="No family contacts"
+              message={isEditable && "Add the next of kin, so that the whole team can reach them."}
+            />
+          )}
+          {contacts?.map((contact) => (
+            <ContactCard
+              key={contact.id}
+              contact={contact}
+              onEdit={isEditable && (() => openForm(contact.id))}
+            />
+          ))}
+        </ScrollPage>
+      </CaseDetailLoader>
+      {isEditable && (
+        <FloatingAction
+          icon="plus"
+          label="Add contact"
+          isAboveTabBar={false}
+          onPress={() => openForm()}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
+
+export default FamilyContactsScreen;

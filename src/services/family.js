@@ -1,0 +1,26 @@
+// `target` is `{ orgId, caseId, id }`, or the whole document.
+const enqueueChange = (session, mutationType, target, changedFields = {}, baseValues = {}) =>
+  session.queue.enqueue({
+    mutationType,
+    orgId: target.orgId,
+    caseId: target.caseId,
+    documentId: target.id,
+    changedFields,
+    baseValues,
+  });
+
+export const addContact = (session, { orgId, caseId }, fields) =>
+  enqueueChange(session, "addContact", { orgId, caseId, id: session.createId() }, fields);
+
+export const updateContact = (session, contact, { changedFields, baseValues }) =>
+  enqueueChange(session, "updateContact", contact, changedFields, baseValues);
+
+export const removeContact = (session, contact) => enqueueChange(session, "removeContact", contact);
+
+export const sendMessage = (session, { orgId, caseId }, body) =>
+  enqueueChange(session, "sendMessage", { orgId, caseId, id: session.createId() }, { body });
+
+export const retryMessage = (session, message) => enqueueChange(session, "retryMessage", message);
+
+export const markAnswered = (session, { orgId, id, lastInboundAt }) =>
+  enqueueChange(session, "markAnswered", { orgId, caseId: id, id }, { answeredAt: lastInboundAt });
