@@ -70,7 +70,10 @@ export default async ({ page, capture, setOffline, admin }) => {
   await pressButton("Sign out");
   await captureWhen("Sign out of Laurel?", "sign-out");
   await pressButton("Sign out");
+  await page.getByLabel("Email", { exact: true }).waitFor();
   await setOffline(false);
+  // In a browser the stack navigator leaves the page at a fixed height, which a reload clears.
+  await page.reload();
 
   await submitPassword(TEST_LOGINS.theo);
   await enterCode("081");
@@ -88,8 +91,10 @@ export default async ({ page, capture, setOffline, admin }) => {
 
   await lockApp(["interrupted"]);
   await captureWhen("Laurel is locked", "lock-biometric");
-  await pressButton(/Unlock with/);
+  await pressButton("Use face recognition");
   await admin.firestore.doc("users/theo").update({ orgIds: [] });
+  await page.getByText("No organisation").waitFor();
+  await page.reload();
   await captureWhen("No organisation", "no-organisation");
   await admin.firestore.doc("users/theo").update({ twoFactorVersion: 2 });
   await captureWhen("Please sign in again", "sign-in-again");

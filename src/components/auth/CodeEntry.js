@@ -29,7 +29,7 @@ const CodeEntry = ({ activity, onSubmit, autoFocus = false }) => {
         error={errorMessage}
         onChange={changeCode}
         autoFocus={autoFocus}
-        readOnly={isPaused}
+        isDisabled={isPaused}
       />
       {isSubmitting && (
         <View style={styles.progress}>

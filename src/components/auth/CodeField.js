@@ -11,7 +11,7 @@ const LABEL = "6-digit code";
 const DIGIT_INDEXES = Array.from({ length: TOTP_DIGIT_COUNT }, (_, index) => index);
 
 /** Six boxes under one invisible input, so that paste and autofill deliver the whole code. */
-const CodeField = ({ value, error, onChange, ...inputProps }) => {
+const CodeField = ({ value, error, isDisabled, onChange, ...inputProps }) => {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -20,7 +20,7 @@ const CodeField = ({ value, error, onChange, ...inputProps }) => {
         <View aria-hidden style={styles.boxes}>
           {DIGIT_INDEXES.map((index) => (
             <View key={index} style={styles.box}>
-              <InputBox isFocused={isFocused && index === value.length} hasError={Boolean(error)}>
+              <InputBox isFocused={isFocused && !isDisabled && index === value.length} isDisabled={isDisabled} hasError={Boolean(error)}>
                 <AppText
                   variant="title"
                   isCentered
@@ -40,6 +40,7 @@ const CodeField = ({ value, error, onChange, ...inputProps }) => {
           onChangeText={(text) => onChange(normalizeTotpCode(text).slice(0, TOTP_DIGIT_COUNT))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          readOnly={isDisabled}
           inputMode="numeric"
           autoComplete="one-time-code"
           selectionColor="transparent"

@@ -1,9 +1,9 @@
 import { useAccount } from "../../hooks/useAccount";
+import { useIsOnline } from "../../hooks/useConnection";
 import { useUnsentCount } from "../../hooks/useUnsentCount";
 import AlertBanner from "../common/AlertBanner";
 import ConfirmSheet from "../common/ConfirmSheet";
 import { formatChangeCount } from "./formatChangeCount";
-import { useIsOnline } from "../../hooks/useConnection";
 
 const SignOutSheet = ({ isOpen, onClose }) => {
   const { signOut } = useAccount();

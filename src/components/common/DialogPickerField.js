@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import { Picker } from "@react-native-picker/picker";
 import { inputTypography, sizes, spacing } from "../../constants/theme";
+import { useIsLocked } from "../../hooks/useIsLocked";
 import FieldFrame from "./FieldFrame";
 import InputBox from "./InputBox";
 
@@ -17,12 +18,15 @@ const DialogPickerField = ({
   style,
 }) => {
   const { colors } = useTheme();
+  const isLocked = useIsLocked();
   const hasSelection = options.some((option) => option.value === value);
 
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
       <InputBox hasError={Boolean(error)} isDisabled={isDisabled}>
+        {/* Remounting closes Android's dialog, which the lock screen cannot cover. */}
         <Picker
+          key={String(isLocked)}
           aria-label={label}
           prompt={label}
           enabled={!isDisabled}

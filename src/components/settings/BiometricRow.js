@@ -13,7 +13,7 @@ const BiometricRow = () => {
       description={
         method === null
           ? "Set a screen lock in the phone’s settings first"
-          : "Admits anyone who can unlock this phone"
+          : "Lets in anyone who can unlock this phone"
       }
       value={settings.isBiometricEnabled}
       isDisabled={!method && !settings.isBiometricEnabled}

@@ -24,7 +24,7 @@ const LockScreen = () => {
   const [isOfflineWarningOpen, setIsOfflineWarningOpen] = useState(false);
   const canPrompt = isBiometricEnabled && Boolean(method);
   const promptAction = canPrompt
-    ? { icon: method.icon, label: `Unlock with ${method.name}`, onPress: () => showPrompt() }
+    ? { icon: method.icon, label: `Use ${method.name}`, onPress: () => showPrompt() }
     : null;
 
   // Back would otherwise navigate the covered screens.
