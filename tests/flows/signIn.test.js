@@ -1,12 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
 import { launchSignedIn, pressButton, submitSignInForm, typeText } from "../support/app";
-import { createOrganisation, createUser, getAdmin, getFirebaseConfig } from "../support/backend";
+import {
+  createOrganisation,
+  createUser,
+  getAdmin,
+  getFirebaseConfig,
+  waitUntil,
+} from "../support/backend";
 import { enableTwoFactor, getCurrentCode, getExpiredCode } from "../support/twoFactor";
 import {
   createStaffUser,
   enterCode,
   launchPhone,
+  returnAfterSixMinutes,
   waitForCaseList,
   waitForSignInForm,
 } from "./pages/account";
@@ -146,6 +153,19 @@ test("an account that was disabled is signed out at the next launch", async () =
   await getAdmin().auth.updateUser(user.id, { disabled: true });
 
   phone.launch();
+
+  expect(await screen.findByText("Please sign in again")).toBeOnTheScreen();
+});
+
+test("a password change elsewhere signs the user out on return to the app", async () => {
+  const user = await createStaffUser();
+  const phone = await launchSignedIn(user);
+  // Auth compares a token's age with the change in whole seconds.
+  const signInSecond = Math.floor(Date.now() / 1000);
+  await waitUntil(() => Math.floor(Date.now() / 1000) > signInSecond);
+  await getAdmin().auth.updateUser(user.id, { password: "another-password" });
+
+  await returnAfterSixMinutes(phone);
 
   expect(await screen.findByText("Please sign in again")).toBeOnTheScreen();
 });

@@ -9,11 +9,13 @@ import {
   setDoc,
   updateDoc,
 } from "firebase/firestore";
+import { COLLECTIONS } from "../../domain/collections.js";
 import {
   ADMITTED_CALLERS,
   createSharedQuery,
   ORG_ID,
   OTHER_ORG_ID,
+  PERSONAL_COLLECTIONS,
   REFUSED_CALLERS,
   SERVER_ONLY_PATHS,
   setUpRulesFixture,
@@ -105,4 +107,12 @@ describe("a user document", () => {
   test("cannot be created by an account that lacks one", async () => {
     await assertFails(setDoc(doc(connect("unknown"), "users/unknown"), USERS.owner));
   });
+});
+
+test("the fixture covers every synced collection", () => {
+  const sharedCollections = SHARED_PATHS.map((path) => path.split("/").at(-2));
+
+  expect(new Set([...sharedCollections, ...PERSONAL_COLLECTIONS])).toEqual(
+    new Set(Object.keys(COLLECTIONS)),
+  );
 });

@@ -20,7 +20,11 @@ const CodeField = ({ value, error, isDisabled, onChange, ...inputProps }) => {
         <View aria-hidden style={styles.boxes}>
           {DIGIT_INDEXES.map((index) => (
             <View key={index} style={styles.box}>
-              <InputBox isFocused={isFocused && !isDisabled && index === value.length} isDisabled={isDisabled} hasError={Boolean(error)}>
+              <InputBox
+                isFocused={isFocused && !isDisabled && index === value.length}
+                isDisabled={isDisabled}
+                hasError={Boolean(error)}
+              >
                 <AppText
                   variant="title"
                   isCentered

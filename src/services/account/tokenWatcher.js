@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { onAuthStateChanged } from "firebase/auth";
+import { onAuthStateChanged, reload } from "firebase/auth";
 
 import { isTokenCurrent } from "../../../domain/twoFactor.js";
 import { createTaskScope } from "../../sync/taskScope.js";
@@ -37,6 +37,14 @@ export const watchToken = (session, onRevoked) => {
   const handleError = (error) => {
     if (REFUSAL_CODES.includes(error.code)) checkToken();
   };
+
+  // Auth would otherwise learn of a password change only at the hourly token refresh.
+  const reloadAccount = scope.createWorker(async () => {
+    if (firebase.auth.currentUser) await reload(firebase.auth.currentUser);
+  });
+
+  events.on("resume", reloadAccount);
+  scope.onStop(() => events.off("resume", reloadAccount));
   events.on("error", handleError);
   scope.onStop(() => events.off("error", handleError));
 
