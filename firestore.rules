@@ -2,7 +2,7 @@ rules_version = '2';
 
 // Clients write only their personal documents. Shared data changes through the applyMutations
 // callable, and organisations, users, members and secrets through the Admin SDK.
-// A path without a rule here (totpSecrets, mutationResults, counters) is closed to clients.
+// A path without a rule here, such as totpSecrets, is closed to clients.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(userId) {

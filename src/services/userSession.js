@@ -16,10 +16,15 @@ const getFirebaseAppName = async (database, random) => {
   return name;
 };
 
-const createAuthStorage = (database) => ({
-  getItem: (key) => readValue(database, `auth/${key}`),
-  setItem: (key, value) => writeValue(database, `auth/${key}`, value),
-  removeItem: (key) => deleteValue(database, `auth/${key}`),
+// A request that Auth began can finish after the session has closed, and must then store nothing.
+const createAuthStorage = (database, isClosed) => ({
+  getItem: async (key) => (isClosed() ? null : readValue(database, `auth/${key}`)),
+  setItem: async (key, value) => {
+    if (!isClosed()) await writeValue(database, `auth/${key}`, value);
+  },
+  removeItem: async (key) => {
+    if (!isClosed()) await deleteValue(database, `auth/${key}`);
+  },
 });
 
 /**
@@ -32,11 +37,12 @@ export const createUserSession = async ({ adapters, firebaseConfig, userId }) =>
   const serverClock = await createServerClock(database, adapters.clock);
 
   let firebase = null;
+  let isClosed = false;
   const getFirebase = () => {
     firebase ??= createFirebaseClient({
       firebaseConfig,
       name,
-      persistence: adapters.createAuthPersistence(createAuthStorage(database)),
+      persistence: adapters.createAuthPersistence(createAuthStorage(database, () => isClosed)),
     });
     return firebase;
   };
@@ -55,6 +61,7 @@ export const createUserSession = async ({ adapters, firebaseConfig, userId }) =>
     close: async () => {
       sync.stop();
       await firebase?.close();
+      isClosed = true;
       await database.close();
     },
   };

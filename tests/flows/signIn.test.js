@@ -146,6 +146,18 @@ test("a missing database key leads to sign-in with a notice", async () => {
   expect(screen.getByText(/The data saved on this phone could not be opened/)).toBeOnTheScreen();
 });
 
+test("a restored phone without any key shows the same notice", async () => {
+  const phone = await launchPhone();
+  await waitForSignInForm();
+  expect(screen.queryByText("Please sign in again")).toBeNull();
+  await phone.kill();
+  await phone.adapters.secureStore.deleteItem("databaseKey.device.db");
+
+  phone.launch();
+
+  expect(await screen.findByText(/could not be opened/)).toBeOnTheScreen();
+});
+
 test("an account that was disabled is signed out at the next launch", async () => {
   const user = await createStaffUser();
   const phone = await launchSignedIn(user);

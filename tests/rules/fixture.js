@@ -65,6 +65,7 @@ export const SHARED_PATHS = [
 export const SERVER_ONLY_PATHS = [
   "totpSecrets/owner",
   "mutationResults/mutation1",
+  "portalRetries/retry1",
   `organisations/${ORG_ID}/counters/2027`,
 ];
 

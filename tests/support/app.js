@@ -51,8 +51,8 @@ export const createPhone = async () => {
       await kill();
       launch();
     },
-    goOffline: () => act(device.goOffline),
-    goOnline: () => act(device.goOnline),
+    goOffline: () => act(async () => device.goOffline()),
+    goOnline: () => act(async () => device.goOnline()),
     close: async () => {
       await kill();
       await device.close();

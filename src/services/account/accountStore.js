@@ -5,7 +5,11 @@ import { getUserPath } from "../../../domain/paths.js";
 import { readDocument } from "../../storage/documents.js";
 import { eraseCache } from "../../storage/eraseCache.js";
 import { deleteValue, readValue, writeValue } from "../../storage/keyValues.js";
-import { openDeviceDatabase, openUserDatabase } from "../../storage/openDatabase.js";
+import {
+  isDeviceKeyLost,
+  openDeviceDatabase,
+  openUserDatabase,
+} from "../../storage/openDatabase.js";
 import { createObservable } from "../../sync/observable.js";
 import { replaceDocument } from "../../sync/serverDocuments.js";
 import { createUserSession } from "../userSession.js";
@@ -95,12 +99,13 @@ export const createAccountStore = ({ adapters, firebaseConfig }) => {
 
   const start = () =>
     runTransition(async () => {
+      const notice = (await isDeviceKeyLost(adapters)) ? "storageReset" : null;
       deviceDatabase = await openDeviceDatabase(adapters);
       outbox = await createOutbox({ ...environment, deviceDatabase, runTransition });
       state.update({ deviceDatabase, outbox });
       const userId = await readValue(deviceDatabase, ACTIVE_USER_KEY);
       if (userId) await resumeUser(userId);
-      else state.update({ status: "signedOut" });
+      else state.update({ status: "signedOut", notice });
       await outbox.sendAll();
     });
 
