@@ -64,8 +64,11 @@ describe("the saved view", () => {
     await selectSort("Name");
 
     await selectTab("Settings");
-    await signOut();
+    await pressButton(/^Sign out/);
+    await screen.findByText("Sign out of Laurel?");
+    await pressButton("Sign out");
     await submitSignInForm(staff);
+    await pressButton("Not now");
 
     await waitForCaseNames(BY_NAME);
   });

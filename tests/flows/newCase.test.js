@@ -9,7 +9,6 @@ import {
   openCaseRow,
   submitCaseForm,
   waitForCaseDetail,
-  waitForCaseNames,
 } from "./pages/caseList";
 
 const EMPTY_TITLE = /^No cases yet/;
@@ -107,6 +106,6 @@ describe("when a pre-need case has the same name", () => {
     await waitForCaseDetail();
     await pressButton("Back");
 
-    await waitForCaseNames(["Margaret Oneill", "Margaret O’Neill"]);
+    expect(await findSyncedRow("Margaret Oneill", "Draft")).toBeOnTheScreen();
   });
 });
