@@ -10,10 +10,15 @@ export const findCaseRow = (name) => screen.findByRole("button", { name: startsW
 
 export const openCaseRow = async (name) => fireEvent.press(await findCaseRow(name));
 
+// FlashList recycles its cells, so their order in the tree is not their order on screen.
+const getCellIndex = (element) => element.props.index ?? getCellIndex(element.parent);
+
+/** The accessible names of the mounted case rows, top to bottom. */
 export const getCaseLabels = () =>
   screen
     .queryAllByLabelText(CASE_LABEL_PATTERN)
-    .map(({ props }) => props["aria-label"] ?? props.accessibilityLabel);
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
+    .map(({ props }) => props.accessibilityLabel);
 
 export const waitForCaseNames = (expectedNames) =>
   waitFor(() =>
