@@ -30,6 +30,17 @@ const createSampleCases = (orgId) =>
     { firstName: "Henri", lastName: "Bélanger", dod: "2025-01-05", status: "closed" },
   ].map((fields, index) => createCaseSummary(orgId, `${orgId}-${index}`, fields));
 
+const createPin = (orgId, userId, caseId) => ({
+  path: getPersonalPath("pins", userId, caseId),
+  userId,
+  orgId,
+  caseId,
+  isDeleted: false,
+  pinnedAt: Date.now(),
+  updatedAt: Date.now(),
+  version: 1,
+});
+
 const launchWithCases = async () => {
   const team = await createTeam();
   const cases = createSampleCases(team.orgId);
@@ -104,11 +115,7 @@ describe("pins", () => {
   test("a 21st pin asks to unpin a case first", async () => {
     const { orgId, director } = await createTeam();
     const pinnedCases = createCaseSummaries(orgId, { caseCount: MAX_PIN_COUNT });
-    const pins = pinnedCases.map(({ id, updatedAt }) => ({
-      path: getPersonalPath("pins", director.id, id),
-      ...{ userId: director.id, orgId, caseId: id, isDeleted: false },
-      ...{ pinnedAt: updatedAt, updatedAt, version: 1 },
-    }));
+    const pins = pinnedCases.map(({ id }) => createPin(orgId, director.id, id));
     await writeServerDocuments([...pinnedCases, ...pins, ...createSampleCases(orgId)]);
     await launchSignedIn(director);
     await screen.findByText("Pinned");
