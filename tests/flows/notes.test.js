@@ -9,8 +9,10 @@ import { listCaseNotifications } from "../support/mentions";
 import { createMember, createTeam } from "../support/mutations";
 import { chooseCaseAction, openCase, submitRecordForm } from "./pages/caseDetail";
 import {
+  addPastNotes,
   addServerNote,
   chooseNoteAction,
+  countCachedNotes,
   openNotes,
   pickMention,
   submitNote,
@@ -177,4 +179,15 @@ test("a refused note stays visible, with its reason under Review", async () => {
   await screen.findByText("Not sent");
   fireEvent.press(screen.getAllByRole("button", { name: "Review" })[0]);
   expect(await screen.findByRole("button", { name: "Copy text" })).toBeOnTheScreen();
+});
+
+test("a case with 500 notes reads one page to open, and one more for older notes", async () => {
+  await addPastNotes({ orgId, caseId, authorId: staff.id }, 500);
+  const phone = await launchOnNotes();
+
+  await screen.findByText("Note 0");
+  expect(await countCachedNotes(phone, director.id, caseId)).toBe(30);
+
+  await pressButton("Show older notes");
+  await waitFor(async () => expect(await countCachedNotes(phone, director.id, caseId)).toBe(60));
 });

@@ -6,7 +6,7 @@ const LONG_NOTE = "The family would like the hymns printed in full in the order 
 export default async ({ page, capture, signIn, setOffline, admin }) => {
   const pressButton = (name) => page.getByRole("button", { name, exact: true }).first().click();
   const selectTab = (name) => page.getByRole("tab", { name }).click();
-  const getInput = (label) => page.getByRole("textbox", { name: label, exact: true });
+  const getInput = (label) => page.getByLabel(label, { exact: true }).last();
   const captureWithText = async (text, name) => {
     await page.getByText(text).filter({ visible: true }).last().waitFor();
     await capture(name);
@@ -47,9 +47,7 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await setOffline(true);
   await pressButton("Add note");
   await captureWithText(/· Waiting to sync/, "notes-offline");
-  await member.delete();
   await setOffline(false);
-  await captureWithText(/^Not sent$/, "notes-failed");
 
   await getInput("New note").fill(LONG_NOTE.repeat(140));
   await captureWithText("The limit is", "notes-over-limit");
@@ -87,4 +85,17 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await captureWithText("Notes are for the team", "notes-empty");
   await selectTab("Service Details");
   await captureWithText("No service arranged yet", "service-empty");
+
+  await selectTab("Notes");
+  await getInput("New note").pressSequentially("Ordered by @alex");
+  await pressButton(/^Mention Alexandria/);
+  await member.delete();
+  await pressButton("Add note");
+  await captureWithText(/^Not sent$/, "notes-failed");
+
+  await pressButton("Back");
+  await getInput("Search name or case number").fill("Whitaker");
+  await pressButton(/^Frances Whitaker/);
+  await selectTab("Notes");
+  await captureWithText("Flowers went to", "notes-closed");
 };

@@ -47,7 +47,7 @@ const MentionField = ({ form, label, value, error, onChange, inputRef }) => {
 };
 
 const styles = StyleSheet.create({
-  input: { minHeight: 132 },
+  input: { minHeight: 148 },
   footer: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
 });
 

@@ -20,7 +20,7 @@ const MemberOption = ({ member, onPress }) => {
       onPress={onPress}
       style={[styles.option, { borderColor: colors.divider }]}
     >
-      <Avatar name={member.displayName} size={36} />
+      <Avatar name={member.displayName} size={32} />
       <View style={styles.text}>
         <AppText variant="label" weight="semibold" {...LINE_PROPS}>
           {member.displayName}
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   options: { gap: spacing.sm },
   option: {
     minHeight: 52,
-    maxWidth: 240,
+    maxWidth: 188,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

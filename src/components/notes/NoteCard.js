@@ -2,10 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { getMemberName } from "../../../domain/memberName";
 import { spacing } from "../../constants/theme";
-import AlertBanner from "../common/AlertBanner";
+import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
 import Card from "../common/Card";
+import Icon from "../common/Icon";
 import IconAction from "../common/IconAction";
 import Pill from "../common/Pill";
 import NoteBody from "./NoteBody";
@@ -30,6 +31,16 @@ const NoteMarks = ({ note, members }) => {
   );
 };
 
+const RefusalRow = ({ note, onReview }) => (
+  <View style={styles.refusal}>
+    <Icon name="alert-circle-outline" size={18} color="error" />
+    <AppText variant="label" color="error" style={styles.text}>
+      {note.syncState === "failed" ? "Not sent" : "Your change was not sent"}
+    </AppText>
+    <ActionButton variant="text" isCompact label="Review" onPress={onReview} style={styles.review} />
+  </View>
+);
+
 /** `onOpenActions` is given for a note that the user may change, `onReview` for a refused one. */
 const NoteCard = ({ note, members, formatTime, onOpenActions, onReview }) => {
   const authorName = getMemberName(members, note.authorId);
@@ -44,7 +55,7 @@ const NoteCard = ({ note, members, formatTime, onOpenActions, onReview }) => {
     <Card>
       <View style={styles.header}>
         <Avatar name={authorName} size={36} />
-        <View style={styles.author}>
+        <View style={styles.text}>
           <AppText weight="semibold">{authorName}</AppText>
           <AppText variant="caption" color="textSecondary">
             {details.filter(Boolean).join(" · ")}
@@ -59,21 +70,18 @@ const NoteCard = ({ note, members, formatTime, onOpenActions, onReview }) => {
           />
         )}
       </View>
-      <NoteBody note={note} />
       <NoteMarks note={note} members={members} />
-      {onReview && (
-        <AlertBanner
-          message={note.syncState === "failed" ? "Not sent" : "Your change was not sent"}
-          action={{ label: "Review", onPress: onReview }}
-        />
-      )}
+      <NoteBody note={note} />
+      {onReview && <RefusalRow note={note} onReview={onReview} />}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  author: { flex: 1 },
+  text: { flex: 1 },
+  refusal: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  review: { margin: -spacing.md, marginLeft: 0 },
   actions: { marginRight: -spacing.sm, marginVertical: -spacing.xs },
   marks: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

@@ -21,7 +21,7 @@ const AudienceRow = ({ isSharedWithFamily, caption, onChange }) => (
   <View style={styles.audience}>
     <ChoiceChip
       isCompact
-      icon="account-heart-outline"
+      icon="checkbox-blank-outline"
       label="Share with family"
       isSelected={isSharedWithFamily}
       onPress={() => onChange(!isSharedWithFamily)}

@@ -17,7 +17,6 @@ import OlderNotesFooter from "./OlderNotesFooter";
 
 const NoNotesState = ({ isEditable }) => (
   <EmptyState
-    isCompact
     icon="note-text-outline"
     title={isEditable ? "No notes yet" : "No notes"}
     message={

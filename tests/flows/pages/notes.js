@@ -2,7 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { getNotePath } from "../../../domain/note";
+import { listCaseDocuments } from "../../../src/storage/documents";
+import { openUserDatabase } from "../../../src/storage/openDatabase";
 import { pressButton, selectTab, typeText } from "../../support/app";
+import { getAdmin } from "../../support/backend";
 import { listServerDocuments } from "../../support/mutations";
 import { openCase } from "./caseDetail";
 
@@ -11,6 +15,32 @@ export const addServerNote = async (member, caseId, changedFields) => {
   const documentId = randomUUID();
   await member.apply({ mutationType: "createNote", caseId, documentId, changedFields });
   return documentId;
+};
+
+/** Writes "Note 0" (the newest) and older notes, dated before any phone's sync cursor. */
+export const addPastNotes = async (fields, noteCount) => {
+  const { firestore, Timestamp } = getAdmin();
+  const batch = firestore.batch();
+  for (let index = 0; index < noteCount; index += 1) {
+    const createdAt = Timestamp.fromMillis(Date.UTC(2025, 0, 9) - index * 60_000);
+    batch.set(firestore.doc(getNotePath(fields.caseId, `note-${index}`)), {
+      ...fields,
+      body: `Note ${index}`,
+      mentionIds: [],
+      version: 1,
+      createdAt,
+      updatedAt: createdAt,
+    });
+  }
+  await batch.commit();
+};
+
+/** Every note that the phone reads from the server is cached, so this counts its reads. */
+export const countCachedNotes = async (phone, userId, caseId) => {
+  const database = await openUserDatabase(phone.adapters, userId);
+  const notes = await listCaseDocuments(database, caseId, "notes");
+  await database.close();
+  return notes.length;
 };
 
 export const openNotes = async () => {
