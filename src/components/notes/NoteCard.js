@@ -37,7 +37,13 @@ const RefusalRow = ({ note, onReview }) => (
     <AppText variant="label" color="error" style={styles.text}>
       {note.syncState === "failed" ? "Not sent" : "Your change was not sent"}
     </AppText>
-    <ActionButton variant="text" isCompact label="Review" onPress={onReview} style={styles.review} />
+    <ActionButton
+      variant="text"
+      isCompact
+      label="Review"
+      onPress={onReview}
+      style={styles.review}
+    />
   </View>
 );
 

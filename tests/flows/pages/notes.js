@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
+import { Timestamp } from "firebase-admin/firestore";
 
 import { getNotePath } from "../../../domain/note";
 import { listCaseDocuments } from "../../../src/storage/documents";
@@ -19,7 +20,7 @@ export const addServerNote = async (member, caseId, changedFields) => {
 
 /** Writes "Note 0" (the newest) and older notes, dated before any phone's sync cursor. */
 export const addPastNotes = async (fields, noteCount) => {
-  const { firestore, Timestamp } = getAdmin();
+  const { firestore } = getAdmin();
   const batch = firestore.batch();
   for (let index = 0; index < noteCount; index += 1) {
     const createdAt = Timestamp.fromMillis(Date.UTC(2025, 0, 9) - index * 60_000);
