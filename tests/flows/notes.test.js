@@ -162,7 +162,7 @@ test("a case closed meanwhile keeps an offline note, and offers no further one",
   await phone.goOnline();
 
   await waitForServerNotes(caseId, [{ body: "Written in the basement" }]);
-  await waitFor(() => expect(screen.queryByLabelText("New note")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("New note")).not.toBeOnTheScreen());
   expect(screen.queryByRole("button", { name: /^Options for your note/ })).toBeNull();
 });
 
