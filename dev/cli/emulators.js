@@ -1,15 +1,9 @@
-import { getTestPorts } from "../environment.js";
 import { runCommand } from "./command.js";
-import { startEmulatorSuite } from "./emulatorSuite.js";
+import { startTestEmulators } from "./testEmulators.js";
 
 await runCommand(async ({ defer, waitForStop }) => {
   console.log(`Starting the test emulators (process ${process.pid})...`);
-  const suite = await startEmulatorSuite({
-    name: "test",
-    ports: getTestPorts(),
-    defer,
-    watch: true,
-  });
+  const suite = await startTestEmulators({ defer, watch: true });
   console.log(`Ready. Log: ${suite.logFile}\nPress Ctrl-C to stop.`);
   await Promise.race([waitForStop(), suite.exited]);
 });

@@ -6,7 +6,6 @@ import { formatRelativeDay } from "../../../domain/relativeDay";
 import { formatZonedTime, getZonedDate } from "../../../domain/zonedTime";
 import { spacing } from "../../constants/theme";
 import { useCaseDocumentPages } from "../../hooks/useCaseDocumentPages";
-import { useIsOnline } from "../../hooks/useConnection";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useCase } from "../../hooks/useDocuments";
@@ -15,7 +14,7 @@ import { useOrganisation } from "../../hooks/useOrganisation";
 import { useBlockedChanges } from "../../hooks/useQueuedChanges";
 import { useSaveAction } from "../../hooks/useSaveAction";
 import { markAnswered, retryMessage } from "../../services/family";
-import ActionButton from "../common/ActionButton";
+import OlderPageFooter from "../caseDetail/OlderPageFooter";
 import AppText from "../common/AppText";
 import useColumnInset from "../common/useColumnInset";
 import ChangeSheet from "../sync/ChangeSheet";
@@ -32,13 +31,6 @@ const ThreadLabel = ({ children }) => (
   </AppText>
 );
 
-const EarlierMessagesButton = ({ onPress }) =>
-  useIsOnline() ? (
-    <ActionButton variant="text" isCompact label="Show earlier messages" onPress={onPress} />
-  ) : (
-    <ThreadLabel>Earlier messages need a connection.</ThreadLabel>
-  );
-
 /** Inverted: the newest message has index 0 and is drawn at the bottom. */
 const MessageThread = ({ caseId, isEditable, ref }) => {
   const userId = useCurrentUser().id;
@@ -50,11 +42,7 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
   const runSave = useSaveAction();
   const paddingHorizontal = useColumnInset();
   const [reviewedMutationId, setReviewedMutationId] = useState(null);
-  const {
-    documents: messages,
-    hasOlderPage,
-    showOlderPage,
-  } = useCaseDocumentPages(caseId, "messages");
+  const { documents: messages, ...paging } = useCaseDocumentPages(caseId, "messages");
 
   if (!messages) return null;
   if (messages.length === 0) return <NoMessagesState isEditable={isEditable} />;
@@ -111,13 +99,13 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
         aria-label="Messages"
         data={messages}
         renderItem={renderMessage}
-        onEndReached={showOlderPage}
+        onEndReached={paging.showOlderPage}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingHorizontal }]}
         ListFooterComponent={
-          hasOlderPage ? <EarlierMessagesButton onPress={showOlderPage} /> : null
+          paging.hasOlderPage ? <OlderPageFooter noun="messages" {...paging} /> : null
         }
       />
       <ChangeSheet

@@ -1,0 +1,31 @@
+import { FieldValue } from "firebase-admin/firestore";
+
+import { decodeSnapshot, encodeDocument } from "../../../domain/firestoreCodec.js";
+import { createBufferedStore } from "../../../domain/mutations/bufferedStore.js";
+import { getMemberPath } from "../../../domain/paths.js";
+import { createTransactionSource } from "../mutations/transactionSource.js";
+
+export const readDocument = async (firestore, path) =>
+  decodeSnapshot(await firestore.doc(path).get());
+
+export const readAuthorName = async (firestore, { orgId, authorId }) =>
+  (await readDocument(firestore, getMemberPath(orgId, authorId)))?.displayName ?? null;
+
+/**
+ * Runs `update(store)` in a transaction and resolves with its result. Each write gets the next
+ * `version` and a new `updatedAt`, without which no phone would receive it.
+ */
+export const runStoreTransaction = (firestore, preloadPaths, update) =>
+  firestore.runTransaction(async (transaction) => {
+    const source = await createTransactionSource(firestore, transaction, preloadPaths);
+    const store = createBufferedStore(source);
+    const result = await update(store);
+    for (const document of store.getWrites()) {
+      transaction.set(firestore.doc(document.path), {
+        ...encodeDocument(document),
+        version: (await store.getSourceVersion(document.path)) + 1,
+        updatedAt: FieldValue.serverTimestamp(),
+      });
+    }
+    return result;
+  });
