@@ -1,6 +1,8 @@
 import { QueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
+const JOIN_RUNNING_READ = { cancelRefetch: false };
+
 const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
@@ -31,9 +33,10 @@ export const useSessionQueryClient = (session) => {
     const unsubscribe = session.database.subscribe(async (changes) => {
       const predicate = ({ meta }) =>
         Boolean(meta?.watches) && changes.some((change) => isWatched(meta.watches, change));
-      // Invalidation alone would let a first read that is in flight return the old rows.
-      await queryClient.cancelQueries({ predicate });
-      await queryClient.invalidateQueries({ predicate });
+      // A read in flight may hold the old rows. It finishes first, so that a stream of changes
+      // cannot starve it; any read that starts later already sees this change.
+      await queryClient.refetchQueries({ predicate, fetchStatus: "fetching" }, JOIN_RUNNING_READ);
+      await queryClient.invalidateQueries({ predicate }, JOIN_RUNNING_READ);
     });
     return () => {
       unsubscribe();

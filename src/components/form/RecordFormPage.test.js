@@ -328,7 +328,7 @@ describe("inputs", () => {
     await pressButton("Pick Date of death");
     await enterText("Picker date", "2024-01-08");
     await pressButton("Confirm");
-    expect(screen.getByText("Age: 82 years")).toBeOnTheScreen();
+    expect(screen.getByText("Aged 82")).toBeOnTheScreen();
   });
 
   test("a date and a time are saved as an instant in the organisation's time zone", async () => {
