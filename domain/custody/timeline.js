@@ -49,7 +49,7 @@ const describeRelease = (event) => ({
 });
 
 const describeCremation = (event) => ({
-  icon: "fire",
+  icon: "clipboard-check-outline",
   action: "Sent to cremation",
   title: `Sent to cremation at ${event.location}`,
   details: [

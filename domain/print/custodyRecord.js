@@ -2,7 +2,7 @@ import { formatCaseReference, formatLifeDates, joinDetails } from "../custody/ca
 import { describeTag, describeWhereabouts } from "../custody/tags.js";
 import { buildTimeline } from "../custody/timeline.js";
 import { getMemberName } from "../memberName.js";
-import { formatLegalName } from "../personName.js";
+import { formatLegalName, formatPersonName } from "../personName.js";
 import { formatZoned, formatZonedTime } from "../zonedTime.js";
 import { html } from "./html.js";
 import { renderPage, renderSignatureLines } from "./page.js";
@@ -11,6 +11,7 @@ const SYNC_NOTES = { waiting: "Not yet synced", failed: "Not accepted by the off
 
 const STYLES = `
   .history { font-size: 9pt; }
+  .caption { padding: 0; border: 0; }
   .time { width: 14%; }
   .action { width: 36%; }
   .voided { text-decoration: line-through; }
@@ -58,7 +59,7 @@ const renderTags = (tags) =>
       </tbody>
     </table>`;
 
-/** Every entry, oldest first and voided ones included. */
+/** Every entry, oldest first and voided ones included. The table head names the person on each page. */
 export const renderCustodyRecord = ({
   organisation,
   caseSummary,
@@ -77,12 +78,21 @@ export const renderCustodyRecord = ({
     printedAt,
     styles: STYLES,
     content: html`${tags.length > 0 && renderTags(tags)}
-      <h2>Chain of custody</h2>
       <table class="history">
+        <colgroup>
+          <col class="time" />
+          <col class="action" />
+          <col span="3" />
+        </colgroup>
         <thead>
           <tr>
-            <th class="time">When</th>
-            <th class="action">What</th>
+            <td colspan="5" class="caption">
+              <h2>Chain of custody of ${formatPersonName(caseSummary)}</h2>
+            </td>
+          </tr>
+          <tr>
+            <th>When</th>
+            <th>What</th>
             <th>From</th>
             <th>To</th>
             <th>Recorded by</th>

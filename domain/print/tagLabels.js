@@ -14,19 +14,20 @@ const STYLES = `
   .label {
     display: flex;
     align-items: center;
+    gap: 4pt;
     width: 3.5in;
     min-height: 1.8in;
-    padding: 8pt 8pt 8pt 2pt;
+    padding: 8pt 6pt 8pt 4pt;
     border: 0.5pt dashed #8791a0;
     border-radius: 6pt;
     color: #000;
-    font-size: 8.5pt;
+    font-size: 8pt;
     line-height: 1.3;
     break-inside: avoid;
   }
   .label svg { display: block; width: 1.35in; height: 1.35in; }
   .symbol { flex: none; width: 1.35in; font-weight: 700; font-size: 10pt; text-align: center; }
-  .name { margin: 2pt 0; font-size: 13pt; font-weight: 700; line-height: 1.15; }
+  .name { margin: 2pt 0; font-size: 12pt; font-weight: 700; line-height: 1.15; }
   .subject { font-weight: 600; }
   .organisation { margin-top: 4pt; font-size: 7.5pt; }
 `;

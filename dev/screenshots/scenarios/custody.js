@@ -17,15 +17,13 @@ const createSteps = (page) => {
   };
 };
 
-const captureScan = async ({ capture }, { press, scan, fill, waitForText }) => {
+const captureScan = async ({ page, capture }, { press, scan, fill, waitForText }) => {
   await press("Scan", "tab");
   await waitForText("Hold a tag inside the frame");
   await capture("custody-scan");
   await scan("FH-00123");
   await press("Preparation room", "radio");
   await capture("custody-scan-result");
-  await press("More");
-  await capture("custody-scan-locations");
   await press(/^Close$/);
   await press("Enter code");
   await fill("Tag code", "fh-00124");
@@ -40,6 +38,14 @@ const captureScan = async ({ capture }, { press, scan, fill, waitForText }) => {
   await scan("FH-00119");
   await waitForText("Check in at…");
   await capture("custody-scan-long-name");
+  await press("More");
+  await page.getByRole("combobox", { name: "Check in at…" }).selectOption("Other…");
+  await fill("Other location", "St. Brendan’s Church");
+  await capture("custody-scan-other-location");
+  await press(/^Close$/);
+  await scan("FH-00108");
+  await waitForText("Released to Annette Dubois");
+  await capture("custody-scan-released");
   await press(/^Close$/);
 };
 
@@ -144,4 +150,7 @@ export default async (context) => {
   await steps.press("Tracking", "tab");
   await steps.waitForText("No tags yet");
   await capture("custody-tracking-conflict");
+  await steps.press("Add a tag");
+  await steps.press("An item", "radio");
+  await capture("custody-assign-item");
 };

@@ -111,6 +111,23 @@ const createAssignmentHandler = ({ title, record, getSubject }) => ({
   getProvidedKeys: (mutation) => [getAssignmentKey(mutation)],
 });
 
+const verifyIdentity = {
+  ...createEventHandler({
+    title: "Identity check",
+    record: verificationRecord,
+    check: async (store, mutation) => {
+      const tag = await readCaseTag(store, mutation);
+      if (mutation.changedFields.isMatch && !isIdentityMatch(tag, mutation.caseId)) {
+        throw createTagMismatch(mutation);
+      }
+    },
+    append: appendScan("verification"),
+  }),
+  // A mismatch stands whatever becomes of the assignment.
+  getRequiredKeys: (mutation) =>
+    mutation.changedFields.isMatch ? [getAssignmentKey(mutation)] : [],
+};
+
 const assertEventIsVoidable = async (store, mutation, context) => {
   const { code, voidedEventId } = mutation.changedFields;
   const event = await store.get(getScanEventPath(voidedEventId));
@@ -174,17 +191,7 @@ export const custodyHandlers = {
     check: requireCaseTag,
     append: appendScan("release"),
   }),
-  verifyIdentity: createEventHandler({
-    title: "Identity check",
-    record: verificationRecord,
-    check: async (store, mutation) => {
-      const tag = await readCaseTag(store, mutation);
-      if (mutation.changedFields.isMatch && !isIdentityMatch(tag, mutation.caseId)) {
-        throw createTagMismatch(mutation);
-      }
-    },
-    append: appendScan("verification"),
-  }),
+  verifyIdentity,
   sendToCremation: createEventHandler({
     title: "Sent to cremation",
     record: cremationRecord,

@@ -20,7 +20,7 @@ import TagSheet from "./TagSheet";
 
 const STEPS = {
   assign: { route: "AssignTag", icon: "tag-plus-outline", label: "Tag the decedent or an item" },
-  send: { route: "SendToCremation", icon: "fire", label: "Send to cremation" },
+  send: { route: "SendToCremation", icon: "clipboard-check-outline", label: "Send to cremation" },
   receive: { route: "ReceiveRemains", icon: "archive-outline", label: "Receive cremated remains" },
 };
 

@@ -1,10 +1,11 @@
 import { StyleSheet } from "react-native";
 
+import { sizes } from "../../constants/theme";
 import CheckRow from "../common/CheckRow";
 import FieldFrame from "../common/FieldFrame";
 
 const ConfirmationField = ({ label, description, value, error, onChange }) => (
-  <FieldFrame error={error} style={styles.frame}>
+  <FieldFrame error={error}>
     <CheckRow
       label={label}
       description={description}
@@ -16,8 +17,7 @@ const ConfirmationField = ({ label, description, value, error, onChange }) => (
 );
 
 const styles = StyleSheet.create({
-  frame: { gap: 0, marginVertical: -4 },
-  row: { minHeight: 44, paddingHorizontal: 0, paddingVertical: 0 },
+  row: { minHeight: sizes.touchTarget, paddingHorizontal: 0, paddingVertical: 0 },
 });
 
 export default ConfirmationField;

@@ -1,11 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import {
-  describeMismatch,
-  formatCaseReference,
-  joinDetails,
-} from "../../../domain/custody/caseText";
+import { describeMismatch } from "../../../domain/custody/caseText";
 import { describeTag, formatTagCode } from "../../../domain/custody/tags";
 import { formatPersonName } from "../../../domain/personName";
 import { radius, spacing, tones } from "../../constants/theme";
@@ -44,10 +40,7 @@ const IdentityResult = ({ result, caseSummary }) => {
       </View>
       <Card>
         <AppText variant="label" color="textSecondary" isCentered>
-          {joinDetails([
-            result.isMatch ? describeTag(result.tag) : "You were checking for",
-            formatCaseReference(caseSummary),
-          ])}
+          {result.isMatch ? describeTag(result.tag) : "You were checking for"}
         </AppText>
         <PersonHeading isCentered caseSummary={caseSummary} />
       </Card>

@@ -1,13 +1,32 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
 import { isChecklistRequiredForRelease } from "../../../domain/custody/rules";
-import { describeTag } from "../../../domain/custody/tags";
+import { describeTag, formatTagCode } from "../../../domain/custody/tags";
 import { formatPersonName } from "../../../domain/personName";
+import { spacing } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
+import AppText from "../common/AppText";
 import BottomSheet from "../common/BottomSheet";
+import IconAction from "../common/IconAction";
+import Pill from "../common/Pill";
 import ButtonRow from "./ButtonRow";
 import CheckInPanel from "./CheckInPanel";
 import TagSummary from "./TagSummary";
+
+const TagHeader = ({ tag, onClose }) => (
+  <View style={styles.header}>
+    <Pill
+      icon="tag-outline"
+      tone="primary"
+      label={tag.kind === "item" ? "Item" : describeTag(tag)}
+    />
+    <AppText weight="medium" color="textSecondary" style={styles.code}>
+      {formatTagCode(tag.code)}
+    </AppText>
+    <IconAction icon="close" label="Close" onPress={() => onClose()} style={styles.close} />
+  </View>
+);
 
 const KnownTagSheet = ({ tag, caseSummary, isInCase, onClose }) => {
   const navigation = useNavigation();
@@ -35,6 +54,7 @@ const KnownTagSheet = ({ tag, caseSummary, isInCase, onClose }) => {
       hasBackdrop={isInCase}
       label={`${describeTag(tag)}, ${formatPersonName(caseSummary)}`}
       onClose={onClose}
+      header={<TagHeader tag={tag} onClose={onClose} />}
       footer={
         tag.status !== "cremated" && (
           <CheckInPanel
@@ -50,13 +70,27 @@ const KnownTagSheet = ({ tag, caseSummary, isInCase, onClose }) => {
       <ButtonRow
         isCompact
         actions={[
-          !isInCase && { label: "Open case", onPress: openTracking },
-          tag.isInCare && { label: "Release", onPress: openRelease },
-          { label: "Close", onPress: onClose },
+          !isInCase && {
+            label: "Open case",
+            icon: "folder-account-outline",
+            onPress: openTracking,
+          },
+          tag.isInCare && { label: "Release", icon: "handshake-outline", onPress: openRelease },
         ]}
       />
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+  code: { flex: 1 },
+  close: { marginRight: -spacing.md },
+});
 
 export default KnownTagSheet;

@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { toOptions } from "../../../domain/options";
 import { spacing } from "../../constants/theme";
+import ActionButton from "../common/ActionButton";
+import AppText from "../common/AppText";
 import ChoiceChip from "../common/ChoiceChip";
 import FieldFrame from "../common/FieldFrame";
 import PickerField from "../common/PickerField";
@@ -10,34 +12,41 @@ import TextField from "../common/TextField";
 
 const OTHER = "Other…";
 
-const LocationChips = ({ label, locations, value, error, onChange, onShowAll }) => (
-  <FieldFrame label={label} error={error}>
-    <View style={styles.row}>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={label}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {locations.map((location) => (
-          <ChoiceChip
-            key={location}
-            role="radio"
-            label={location}
-            isSelected={location === value}
-            onPress={() => onChange(location)}
-          />
-        ))}
-      </ScrollView>
-      <ChoiceChip role="button" label="More" trailingIcon="chevron-down" onPress={onShowAll} />
+const LocationChips = ({ label, locations, value, error, edgeInset, onChange, onShowAll }) => (
+  <FieldFrame error={error}>
+    <View style={styles.labelRow}>
+      <AppText variant="caption" weight="medium" style={styles.label}>
+        {label}
+      </AppText>
+      <ActionButton variant="text" isCompact label="More" style={styles.more} onPress={onShowAll} />
     </View>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -edgeInset }}
+      contentContainerStyle={[styles.chips, { paddingHorizontal: edgeInset }]}
+    >
+      {locations.map((location) => (
+        <ChoiceChip
+          key={location}
+          role="radio"
+          label={location}
+          isSelected={location === value}
+          onPress={() => onChange(location)}
+        />
+      ))}
+    </ScrollView>
   </FieldFrame>
 );
 
-/** One tap picks one of `locations`. "More" shows the full list, with a typed "Other". */
-const LocationField = ({ label, locations, value, error, onChange }) => {
+/**
+ * One tap picks one of `locations`. "More" shows the full list, with a typed "Other". `edgeInset` is
+ * the container's padding, which the row of chips scrolls across.
+ */
+const LocationField = ({ label, locations, value, error, edgeInset = spacing.lg, onChange }) => {
   const [isListShown, setIsListShown] = useState(false);
   const [isOtherChosen, setIsOtherChosen] = useState(false);
   const isTyped = isOtherChosen || (value !== "" && !locations.includes(value));
@@ -59,6 +68,7 @@ const LocationField = ({ label, locations, value, error, onChange }) => {
         locations={locations}
         value={value}
         error={error}
+        edgeInset={edgeInset}
         onChange={onChange}
         onShowAll={() => setIsListShown(true)}
       />
@@ -88,7 +98,9 @@ const LocationField = ({ label, locations, value, error, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.sm },
+  labelRow: { flexDirection: "row", alignItems: "center", marginVertical: -spacing.sm },
+  label: { flex: 1 },
+  more: { marginRight: -spacing.md },
   chips: { gap: spacing.sm },
   list: { gap: spacing.md },
 });

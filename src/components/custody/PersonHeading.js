@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatLifeDates } from "../../../domain/custody/caseText";
+import { formatCaseReference, formatLifeDates } from "../../../domain/custody/caseText";
 import { formatPersonName } from "../../../domain/personName";
-import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 
-/** The name and dates, large enough to compare with a tag at arm's length. */
+/** The name, dates and case number, large enough to compare with a tag at arm's length. */
 const PersonHeading = ({ caseSummary, isCentered }) => {
   const lifeDates = formatLifeDates(caseSummary);
   return (
@@ -18,12 +17,15 @@ const PersonHeading = ({ caseSummary, isCentered }) => {
           {lifeDates}
         </AppText>
       )}
+      <AppText variant="rowTitle" isCentered={isCentered}>
+        {formatCaseReference(caseSummary)}
+      </AppText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs },
+  heading: { gap: 2 },
   name: { fontSize: 28, lineHeight: 34 },
 });
 

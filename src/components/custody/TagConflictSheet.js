@@ -10,6 +10,7 @@ import { useSaveAction } from "../../hooks/useSaveAction";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";
 import { discardConflictedMutations } from "../../services/tagConflicts";
 import ActionButton from "../common/ActionButton";
+import AppText from "../common/AppText";
 import BottomSheet from "../common/BottomSheet";
 import ConfirmSheet from "../common/ConfirmSheet";
 import ButtonRow from "./ButtonRow";
@@ -65,7 +66,6 @@ const OpenConflictSheet = ({ entry: { mutation, result }, onClose }) => {
     <BottomSheet
       isOpen
       title={`Tag ${code} was assigned twice`}
-      message="Check both tags in person. Your scans are safe on this phone and count for nobody else. If the first assignment is the mistake, have it voided and try again."
       onClose={onClose}
       footer={
         <>
@@ -99,6 +99,10 @@ const OpenConflictSheet = ({ entry: { mutation, result }, onClose }) => {
         subject={joinDetails([describeAssignedSubject(mutation), caseSummary?.caseNumber])}
         author={joinDetails(["You", formatTime(mutation.createdAt + mutation.clockOffsetMs)])}
       />
+      <AppText color="textSecondary">
+        Check both tags in person. Your scans are safe on this phone and count for nobody else. If
+        the first assignment is the mistake, have it voided and try again.
+      </AppText>
     </BottomSheet>
   );
 };

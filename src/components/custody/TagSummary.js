@@ -1,20 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { formatCaseReference, joinDetails } from "../../../domain/custody/caseText";
-import {
-  describeTag,
-  describeWhereabouts,
-  formatTagCode,
-  getTagIcon,
-  isOnBody,
-} from "../../../domain/custody/tags";
+import { joinDetails } from "../../../domain/custody/caseText";
+import { describeWhereabouts, getTagIcon, isOnBody } from "../../../domain/custody/tags";
 import { getMemberName } from "../../../domain/memberName";
-import { spacing } from "../../constants/theme";
 import { useMembers } from "../../hooks/useMembers";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";
-import AppText from "../common/AppText";
 import DetailRow from "../common/DetailRow";
-import Pill from "../common/Pill";
 import CareAlertBanners from "./CareAlertBanners";
 import PersonHeading from "./PersonHeading";
 
@@ -28,12 +19,6 @@ const TagSummary = ({ tag, caseSummary }) => {
 
   return (
     <>
-      <View style={styles.reference}>
-        <Pill icon="tag-outline" tone="primary" label={isItem ? "Item" : describeTag(tag)} />
-        <AppText variant="rowTitle" weight="medium" color="textSecondary" style={styles.codes}>
-          {joinDetails([formatTagCode(tag.code), formatCaseReference(caseSummary)])}
-        </AppText>
-      </View>
       <PersonHeading caseSummary={caseSummary} />
       {isOnBody(tag) ? (
         <CareAlertBanners caseSummary={caseSummary} />
@@ -56,8 +41,6 @@ const TagSummary = ({ tag, caseSummary }) => {
 };
 
 const styles = StyleSheet.create({
-  reference: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  codes: { flexShrink: 1 },
   row: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
 });
 

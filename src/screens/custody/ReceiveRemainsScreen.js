@@ -43,7 +43,7 @@ const ReceiveRemainsScreen = ({ route }) => {
     );
   }
   return (
-    <EntryFormPage title="Receive cremated remains" form={form} saveLabel="Receive remains">
+    <EntryFormPage title="Cremated remains" form={form} saveLabel="Receive remains">
       <CaseCaption caseSummary={caseSummary} />
       <RecordFields
         form={form}

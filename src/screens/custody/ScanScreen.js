@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
+import Toast from "react-native-toast-message";
 
 import { createRepeatFilter } from "../../../domain/custody/readFilter";
 import ActionButton from "../../components/common/ActionButton";
@@ -14,9 +15,15 @@ const ScanScreen = ({ navigation }) => {
   const [code, setCode] = useState(null);
   const [repeatFilter] = useState(() => createRepeatFilter(clock.getMonotonicTime));
 
+  // The previous confirmation would cover the check-in button.
+  const showTag = (tagCode) => {
+    Toast.hide();
+    setCode(tagCode);
+  };
+
   const handleCameraCode = async (scannedCode) => {
     if (!repeatFilter.acceptCode(scannedCode)) return;
-    setCode(scannedCode);
+    showTag(scannedCode);
     await haptics.notifySuccess();
   };
 
@@ -33,7 +40,7 @@ const ScanScreen = ({ navigation }) => {
         hint="Hold a tag inside the frame"
         hasCode={code !== null}
         onCameraCode={handleCameraCode}
-        onTypedCode={setCode}
+        onTypedCode={showTag}
       >
         <TagConflictBanners />
         <ActionButton
