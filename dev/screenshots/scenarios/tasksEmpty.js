@@ -1,6 +1,5 @@
 export default async ({ page, capture, signIn }) => {
   await signIn("nora");
-  await page.getByRole("button", { name: "Not now" }).click();
   await page.getByRole("tab", { name: "Tasks" }).click();
   await page.getByText("Nothing is assigned to you").waitFor();
   await capture("tasks-mine-empty");

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { isTaskDone } from "../../../domain/task";
-import { radius, spacing } from "../../constants/theme";
+import { radius } from "../../constants/theme";
 import AppText from "../common/AppText";
 import GroupedRow from "../common/GroupedRow";
 import SwipeToDone from "./SwipeToDone";
@@ -22,6 +22,7 @@ const TaskRow = ({ task, caption, dateText, isOverdue, isFirst, isLast, isReadOn
         isLast={isLast}
         leading={<TaskCheckbox task={task} isDisabled={isReadOnly} onToggle={actions.toggleTask} />}
         onPress={isReadOnly ? undefined : () => actions.openTask(task)}
+        style={styles.row}
       >
         <View style={styles.text}>
           <AppText weight="medium" color={isDone ? "textSecondary" : "text"} numberOfLines={3}>
@@ -47,8 +48,9 @@ const TaskRow = ({ task, caption, dateText, isOverdue, isFirst, isLast, isReadOn
 const styles = StyleSheet.create({
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  row: { paddingVertical: 10 },
   text: { flex: 1, gap: 2 },
-  state: { maxWidth: "45%", alignItems: "flex-end", gap: spacing.xs },
+  state: { maxWidth: "45%", alignItems: "flex-end", gap: 2 },
 });
 
 export default memo(TaskRow);
