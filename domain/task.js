@@ -77,6 +77,7 @@ const caseField = createTextField({ name: "caseId", label: "Case", icon: "folder
 
 const DUE_SECTION = {
   id: "due",
+  title: "When",
   fields: [{ ...dueAtField, toInput: toDueInput, format: formatDueAt }],
 };
 

@@ -4,6 +4,7 @@ import { saveMembership } from "../../scripts/provisioning/saveUser";
 import { launchSignedIn, pressButton, pressText, selectTab } from "../support/app";
 import { getAdmin } from "../support/backend";
 import { createTeam, listServerDocuments } from "../support/mutations";
+import { launchWithPasscode, PASSCODE, pressDigits, returnAfterSixMinutes } from "./pages/account";
 import { addTask } from "./pages/tasks";
 
 let orgId, director, staff;
@@ -81,6 +82,21 @@ test("a tap opens a case in another of the user's organisations", async () => {
   await pressText("Lakeside Chapel");
 
   expect(await screen.findByText("0 of 1 done")).toBeOnTheScreen();
+});
+
+test("a tap while the app is locked waits for the unlock", async () => {
+  const phone = await launchWithPasscode(staff);
+  await selectTab("Notifications");
+  await screen.findByText("No notifications");
+  await assignTask();
+  const { data } = await waitForAlert(phone);
+  await returnAfterSixMinutes(phone);
+
+  await act(async () => phone.adapters.pushGateway.emitOpen(data));
+  expect(screen.queryByText("Edit task", { includeHiddenElements: true })).toBeNull();
+  await pressDigits(PASSCODE);
+
+  expect(await screen.findByDisplayValue("Order flowers")).toBeOnTheScreen();
 });
 
 test("an alert addressed to another user opens nothing", async () => {

@@ -1,6 +1,6 @@
 import { swipeLeft } from "../../../tests/browser/support/swipeLeft.js";
 
-export default async ({ page, capture, signIn }) => {
+export default async ({ page, capture, signIn, setOffline }) => {
   const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
 
   await signIn("dana");
@@ -35,6 +35,7 @@ export default async ({ page, capture, signIn }) => {
 
   await press("My tasks", "tab");
   await page.getByText("Get cremation permit").first().click();
+  await page.getByRole("button", { name: "Save" }).waitFor();
   await capture("tasks-edit");
   await press("Delete task");
   await capture("tasks-delete");
@@ -43,6 +44,13 @@ export default async ({ page, capture, signIn }) => {
   await page.getByText("5 of 9 done").waitFor();
   await capture("tasks-case");
   await press("Overview", "tab");
-  await page.getByText("Next tasks").scrollIntoViewIfNeeded();
+  await page.getByText("Next tasks").evaluate((element) => element.scrollIntoView());
   await capture("tasks-next");
+
+  await press("Back");
+  await press("Close");
+  await press("All tasks", "tab");
+  await setOffline(true);
+  await page.getByText("Service the cooler compressor").first().scrollIntoViewIfNeeded();
+  await capture("tasks-offline");
 };

@@ -4,7 +4,7 @@ export default async ({ page, capture, signIn }) => {
   await page.getByText("Nothing is assigned to you").waitFor();
   await capture("tasks-mine-empty");
 
-  await page.getByRole("button", { name: "See all tasks" }).click();
+  await page.getByRole("tab", { name: "All tasks" }).click();
   await page.getByText("No tasks yet").waitFor();
   await capture("tasks-all-empty");
 

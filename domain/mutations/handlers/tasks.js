@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { createExcerpt } from "../../excerpt.js";
 import { getCaseTargetPath, getTaskTargetPath } from "../../targetPath.js";
 import { getTaskPath, isTaskDone, NEW_TASK_VALUES, taskRecord } from "../../task.js";
 import { createRejection, parseOrReject } from "../errors.js";
@@ -7,8 +8,6 @@ import { readMembers } from "../members.js";
 import { notifyMembers } from "../notifications.js";
 import { mergeRecordEdit, parseRecordChanges, validateRecordEdit } from "../recordEdits.js";
 import { writeTask } from "../taskWrites.js";
-
-const MAX_EXCERPT_LENGTH = 140;
 
 const getPath = ({ orgId, caseId, documentId }) =>
   getTaskPath({ orgId, caseId, taskId: documentId });
@@ -34,7 +33,7 @@ const notifyNewAssignee = async (store, mutation, context) => {
   await notifyMembers(store, mutation, context, [assigneeId], {
     kind: "task",
     targetPath: caseId ? getCaseTargetPath(caseId, "tasks") : getTaskTargetPath(documentId),
-    excerpt: [...title].slice(0, MAX_EXCERPT_LENGTH).join(""),
+    excerpt: createExcerpt(title),
   });
 };
 

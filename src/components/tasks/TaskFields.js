@@ -3,8 +3,10 @@ import PickerField from "../common/PickerField";
 import RecordFields from "../form/RecordFields";
 import TaskCaseInput from "./TaskCaseInput";
 import TaskDueInput from "./TaskDueInput";
+import TaskTitleInput from "./TaskTitleInput";
 
 const RENDER_INPUTS = {
+  title: (props) => <TaskTitleInput {...props} />,
   caseId: (props) => <TaskCaseInput {...props} />,
   dueAt: (props) => <TaskDueInput {...props} />,
   status: ({ label, value, error, onChange }) => (

@@ -3,10 +3,12 @@ import { useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeOut, LinearTransition } from "react-native-reanimated";
 
+import { getMemberName } from "../../../domain/memberName";
 import { formatRelativeDay } from "../../../domain/relativeDay";
 import { isTaskDone } from "../../../domain/task";
 import { formatTaskDue, groupTasks, isTaskOverdue } from "../../../domain/taskSchedule";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useMembers } from "../../hooks/useMembers";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import SectionLabel from "../common/SectionLabel";
 import useListContentStyle from "../common/useListContentStyle";
@@ -25,16 +27,30 @@ const toListItems = (groups) =>
     })),
   ]);
 
+const formatSubject = ({ caseId, caseName }) => (caseId ? caseName : "General");
+
+const formatAssignee = ({ assigneeId }, members) =>
+  assigneeId ? getMemberName(members, assigneeId) : "Unassigned";
+
 const formatTaskDate = (task, now, timeZone) => {
   if (isTaskDone(task))
     return task.completedAt && formatRelativeDay(task.completedAt, now, timeZone);
   return task.dueAt && formatTaskDue(task.dueAt, now, timeZone);
 };
 
-/** `tasks` in their groups. `getCaption(task)` is the line under a title. */
-const TaskList = ({ tasks, getCaption, isReadOnly = false, header, footer, emptyState }) => {
+/** `tasks` in their groups. `hasSubjects` names each task's case; `hasAssignees`, its assignee. */
+const TaskList = ({
+  tasks,
+  hasSubjects,
+  hasAssignees,
+  isReadOnly = false,
+  header,
+  footer,
+  emptyState,
+}) => {
   const { timeZone } = useOrganisation();
   const now = useCurrentTime();
+  const members = useMembers();
   const actions = useTaskActions();
   const contentStyle = useListContentStyle({ hasFloatingAction: !isReadOnly });
   const items = useMemo(
@@ -57,7 +73,8 @@ const TaskList = ({ tasks, getCaption, isReadOnly = false, header, footer, empty
       <Animated.View exiting={FadeOut}>
         <TaskRow
           task={task}
-          caption={getCaption(task)}
+          subject={hasSubjects ? formatSubject(task) : null}
+          assignee={hasAssignees ? formatAssignee(task, members) : null}
           dateText={formatTaskDate(task, now, timeZone)}
           isOverdue={isTaskOverdue(task, now)}
           isFirst={isFirst}

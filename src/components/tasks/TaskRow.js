@@ -6,13 +6,26 @@ import { radius } from "../../constants/theme";
 import AppText from "../common/AppText";
 import GroupedRow from "../common/GroupedRow";
 import SwipeToDone from "./SwipeToDone";
+import TaskCaption from "./TaskCaption";
 import TaskCheckbox from "./TaskCheckbox";
 import TaskStatusPill from "./TaskStatusPill";
 
-const TaskRow = ({ task, caption, dateText, isOverdue, isFirst, isLast, isReadOnly, actions }) => {
+const TaskRow = ({
+  task,
+  subject,
+  assignee,
+  dateText,
+  isOverdue,
+  isFirst,
+  isLast,
+  isReadOnly,
+  actions,
+}) => {
   const isDone = isTaskDone(task);
   return (
     <SwipeToDone
+      // An Undo can arrive before the swiped row has left, and must close it.
+      key={task.fieldEdits?.status?.at}
       isEnabled={!isDone && !isReadOnly}
       onDone={() => actions.toggleTask(task)}
       style={[isFirst && styles.first, isLast && styles.last]}
@@ -28,9 +41,7 @@ const TaskRow = ({ task, caption, dateText, isOverdue, isFirst, isLast, isReadOn
           <AppText weight="medium" color={isDone ? "textSecondary" : "text"} numberOfLines={3}>
             {task.title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {caption}
-          </AppText>
+          <TaskCaption subject={subject} assignee={assignee} />
         </View>
         <View style={styles.state}>
           <TaskStatusPill task={task} />

@@ -2,16 +2,13 @@ import { isCaseClosed } from "../../../domain/caseStatus";
 import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingAction from "../../components/common/FloatingAction";
-import formatAssignee from "../../components/tasks/formatAssignee";
 import TaskList from "../../components/tasks/TaskList";
 import TaskProgressCard from "../../components/tasks/TaskProgressCard";
 import { useCase, useCaseDocuments } from "../../hooks/useDocuments";
-import { useMemberNames } from "../../hooks/useMembers";
 
 const CaseTasks = ({ caseId, onCreate }) => {
   const caseSummary = useCase(caseId);
   const tasks = useCaseDocuments(caseId, "tasks");
-  const memberNames = useMemberNames();
   if (!caseSummary || !tasks) return null;
 
   const isReadOnly = isCaseClosed(caseSummary);
@@ -23,7 +20,7 @@ const CaseTasks = ({ caseId, onCreate }) => {
     <>
       <TaskList
         tasks={tasks}
-        getCaption={(task) => formatAssignee(task, memberNames)}
+        hasAssignees
         isReadOnly={isReadOnly}
         header={tasks.length > 0 ? <TaskProgressCard caseSummary={caseSummary} /> : null}
         emptyState={

@@ -8,10 +8,8 @@ import SegmentedControl from "../../components/common/SegmentedControl";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import FeedLoader from "../../components/sync/FeedLoader";
 import SyncIndicator from "../../components/sync/SyncIndicator";
-import formatAssignee from "../../components/tasks/formatAssignee";
 import TaskList from "../../components/tasks/TaskList";
 import { spacing } from "../../constants/theme";
-import { useMemberNames } from "../../hooks/useMembers";
 import { useSession } from "../../hooks/useSession";
 import { useTaskList } from "../../hooks/useTaskList";
 
@@ -20,10 +18,20 @@ const SEGMENT_OPTIONS = [
   { value: "all", label: "All tasks" },
 ];
 
-const formatSubject = ({ caseId, caseName }) => (caseId ? caseName : "General");
+const EMPTY_STATES = {
+  mine: {
+    title: "Nothing is assigned to you",
+    message: "Tasks that nobody has taken yet are under All tasks.",
+  },
+  all: {
+    title: "No tasks yet",
+    message: "The tasks of open cases appear here, with general ones such as restocking the van.",
+  },
+};
 
-const FilteredTasks = ({ assigneeId, getCaption, emptyState }) => {
-  const { tasks, hasMoreDone, showMoreDone } = useTaskList(assigneeId);
+const SegmentTasks = ({ segment }) => {
+  const { userId } = useSession();
+  const { tasks, hasMoreDone, showMoreDone } = useTaskList(segment === "mine" ? userId : null);
   if (!tasks) return null;
   const moreButton = (
     <ActionButton variant="text" label="Show more" onPress={showMoreDone} style={styles.more} />
@@ -31,36 +39,10 @@ const FilteredTasks = ({ assigneeId, getCaption, emptyState }) => {
   return (
     <TaskList
       tasks={tasks}
-      getCaption={getCaption}
+      hasSubjects
+      hasAssignees={segment === "all"}
       footer={hasMoreDone ? moreButton : null}
-      emptyState={<EmptyState icon="check-circle-outline" {...emptyState} />}
-    />
-  );
-};
-
-const MyTasks = ({ onShowAll }) => (
-  <FilteredTasks
-    assigneeId={useSession().userId}
-    getCaption={formatSubject}
-    emptyState={{
-      title: "Nothing is assigned to you",
-      message: "Tasks that you take on, or that a coworker gives you, appear here.",
-      action: { label: "See all tasks", onPress: onShowAll },
-    }}
-  />
-);
-
-const AllTasks = () => {
-  const memberNames = useMemberNames();
-  return (
-    <FilteredTasks
-      assigneeId={null}
-      getCaption={(task) => `${formatSubject(task)} · ${formatAssignee(task, memberNames)}`}
-      emptyState={{
-        title: "No tasks yet",
-        message:
-          "The tasks of open cases appear here, with general ones such as restocking the van.",
-      }}
+      emptyState={<EmptyState icon="check-circle-outline" {...EMPTY_STATES[segment]} />}
     />
   );
 };
@@ -76,7 +58,7 @@ const TaskListScreen = ({ navigation, route }) => {
       </HeaderBar>
       <ConnectionStrip />
       <FeedLoader collection="tasks">
-        {segment === "mine" ? <MyTasks onShowAll={() => selectSegment("all")} /> : <AllTasks />}
+        <SegmentTasks key={segment} segment={segment} />
       </FeedLoader>
       <FloatingAction label="New task" onPress={() => navigation.navigate("EditTask", {})} />
     </View>
