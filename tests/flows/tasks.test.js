@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { launchSignedIn, pressButton, pressText, selectTab, typeText } from "../support/app";
 import { waitUntil } from "../support/backend";
 import { createTeam, listServerDocuments, readServerDocument } from "../support/mutations";
+import { fillNewCaseForm, submitCaseForm } from "./pages/caseList";
 import { addTask, findTaskCheckbox, listGroupTitles, toggleTask } from "./pages/tasks";
 
 const DAY_MS = 86_400_000;
@@ -135,4 +136,36 @@ test("the case's Tasks tab counts a completed template task", async () => {
   await toggleTask("Get burial permit");
 
   expect(await screen.findByText("1 of 1 done")).toBeOnTheScreen();
+});
+
+test("a case opened offline has its template tasks at once", async () => {
+  const phone = await launchSignedIn(director);
+  await phone.goOffline();
+
+  await fillNewCaseForm("Burial", { "Last name": "Takahashi" });
+  await submitCaseForm();
+
+  expect(await findTaskCheckbox("Get burial permit")).toBeOnTheScreen();
+});
+
+test("a task can be completed from the Overview", async () => {
+  await director.createCase();
+  await launchSignedIn(director);
+  await pressText("Margaret O’Neill");
+
+  await toggleTask("Get burial permit");
+
+  expect(await screen.findByText("Every task is done.")).toBeOnTheScreen();
+});
+
+test("a deleted task leaves the list", async () => {
+  const task = await addOwnTask();
+  await openTaskList();
+  await pressText("Restock the van");
+
+  await pressButton("Delete task");
+  await pressButton("Delete");
+
+  expect(await screen.findByText("Nothing is assigned to you")).toBeOnTheScreen();
+  await waitUntilStored(task, "isDeleted", true);
 });

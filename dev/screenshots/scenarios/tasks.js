@@ -49,6 +49,15 @@ export default async ({ page, capture, signIn, setOffline }) => {
 
   await press("Back");
   await press("Close");
+  await page.getByRole("tab", { name: "Cases" }).click();
+  await page.getByPlaceholder("Search name or case number").fill("Whitaker");
+  await page.getByText("Frances Whitaker").click();
+  await press("Tasks", "tab");
+  await page.getByText("6 of 6 done").waitFor();
+  await capture("tasks-closed-case");
+
+  await press("Back");
+  await page.getByRole("tab", { name: "Tasks", exact: true }).click();
   await press("All tasks", "tab");
   await setOffline(true);
   await page.getByText("Service the cooler compressor").first().scrollIntoViewIfNeeded();

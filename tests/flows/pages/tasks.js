@@ -22,8 +22,8 @@ export const addTask = async (member, orgId, { caseId = null, ...changedFields }
 
 export const toggleTask = (title) => pressButton(`Done: ${title}`, "checkbox");
 
-export const findTaskCheckbox = (title, options) =>
-  screen.findByRole("checkbox", { name: `Done: ${title}`, ...options });
+export const findTaskCheckbox = (title) =>
+  screen.findByRole("checkbox", { name: `Done: ${title}` });
 
 export const listGroupTitles = () =>
   screen.queryAllByRole("heading", { name: GROUP_TITLE }).map(({ props }) => props.children);
