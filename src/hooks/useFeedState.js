@@ -3,7 +3,7 @@ import { useIsFeedLive, useIsOnline } from "./useConnection";
 import { useLocalQuery } from "./useLocalQuery";
 import { useOrganisation } from "./useOrganisation";
 
-/** `isAwaitingFirstSync`: online without `collection` yet. Undefined until SQLite has answered. */
+/** `isAwaitingFirstSync`: the phone is online, and is not known to hold `collection` yet. */
 export const useFeedState = (collection) => {
   const key = getFeedMarkerKey(useOrganisation().id, collection);
   const isOnline = useIsOnline();
@@ -14,7 +14,7 @@ export const useFeedState = (collection) => {
     watches: { collections: [SYNC_MARKERS] },
   });
   return {
-    isAwaitingFirstSync: hasMarker === undefined ? undefined : isOnline && !hasMarker,
+    isAwaitingFirstSync: isOnline && !hasMarker,
     isRefreshing: isOnline && !isLive,
   };
 };

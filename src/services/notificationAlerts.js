@@ -1,6 +1,7 @@
 import { getNotificationKind } from "../../domain/notificationKinds.js";
 import { listCachedOrganisations, listOpenDocuments } from "../storage/documents.js";
 import { getFeedMarkerKey, readMarker, SYNC_MARKERS, writeMarker } from "../storage/syncMarkers.js";
+import { createTaskScope } from "../sync/taskScope.js";
 import { readMutedKinds } from "./notifications.js";
 
 // The marker lists the unread notifications already seen. It is erased with the cache, so the
@@ -51,32 +52,28 @@ const isFeedChange = ({ collection, caseId }) =>
 
 /** Presents each newly arrived notification once. The returned function stops and dismisses them. */
 export const startNotificationAlerts = ({ database, userId, sync }, pushGateway) => {
-  let isStopped = false;
-  let registration = null;
+  const scope = createTaskScope(sync.events);
+  let isRegistered = false;
 
-  const reportError = (error) => sync.events.emit("error", error);
-
-  const presentAlerts = async () => {
+  const presentAlerts = scope.createWorker(async () => {
     const alerts = await database.runTransaction((transaction) => takeAlerts(transaction, userId));
-    if (alerts.length === 0) return;
     // The permission prompt waits until there is something to show.
-    registration ??= pushGateway.register();
-    await registration;
-    for (const alert of alerts) {
-      if (!isStopped) await pushGateway.present(alert);
+    if (alerts.length > 0 && !isRegistered) {
+      await pushGateway.register();
+      isRegistered = true;
     }
-  };
-
-  const stopWatching = database.subscribe((changes) => {
-    if (changes.some(isFeedChange)) presentAlerts().catch(reportError);
+    for (const alert of alerts) {
+      if (!scope.isStopped()) await pushGateway.present(alert);
+    }
   });
-  const stopResuming = pushGateway.onMessage(() => sync.resume());
-  presentAlerts().catch(reportError);
 
-  return () => {
-    isStopped = true;
-    stopWatching();
-    stopResuming();
-    pushGateway.dismissAll().catch(reportError);
-  };
+  scope.onStop(
+    database.subscribe((changes) => {
+      if (changes.some(isFeedChange)) presentAlerts();
+    }),
+  );
+  scope.onStop(pushGateway.onMessage(() => sync.resume()));
+  scope.onStop(() => pushGateway.dismissAll().catch((error) => sync.events.emit("error", error)));
+  presentAlerts();
+  return scope.stop;
 };

@@ -12,6 +12,7 @@ import { toOpenData } from "../../services/notificationAlerts";
 import EmptyState from "../common/EmptyState";
 import ScrollPage from "../common/ScrollPage";
 import SectionLabel from "../common/SectionLabel";
+import SkeletonPage from "../common/SkeletonPage";
 import useListContentStyle from "../common/useListContentStyle";
 import NotificationRow from "./NotificationRow";
 
@@ -39,7 +40,7 @@ const NotificationList = () => {
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
-  if (!notifications) return null;
+  if (!notifications) return <SkeletonPage />;
   if (notifications.length === 0) {
     return (
       <ScrollPage>

@@ -2,23 +2,15 @@ import { StyleSheet, View } from "react-native";
 
 import { useFeedState } from "../../hooks/useFeedState";
 import RefreshBar from "../common/RefreshBar";
-import ScrollPage from "../common/ScrollPage";
-import SkeletonRows from "../common/SkeletonRows";
+import SkeletonPage from "../common/SkeletonPage";
 
 /** Shows a skeleton during the first sync of `collection`, then `children` under a bar if stale. */
 const FeedLoader = ({ collection, children }) => {
   const { isAwaitingFirstSync, isRefreshing } = useFeedState(collection);
-  if (isAwaitingFirstSync === undefined) return null;
   return (
     <View style={styles.container}>
       <RefreshBar isVisible={isRefreshing} />
-      {isAwaitingFirstSync ? (
-        <ScrollPage>
-          <SkeletonRows />
-        </ScrollPage>
-      ) : (
-        children
-      )}
+      {isAwaitingFirstSync ? <SkeletonPage /> : children}
     </View>
   );
 };

@@ -5,7 +5,7 @@ import { getTaskPath } from "../../../domain/task";
 import EmptyState from "../../components/common/EmptyState";
 import HeaderBar from "../../components/common/HeaderBar";
 import ScrollPage from "../../components/common/ScrollPage";
-import SkeletonRows from "../../components/common/SkeletonRows";
+import SkeletonPage from "../../components/common/SkeletonPage";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import EditTaskForm from "../../components/tasks/EditTaskForm";
 import NewTaskForm from "../../components/tasks/NewTaskForm";
@@ -33,13 +33,7 @@ const getUnavailableState = (task, caseSummary) => {
 const StoredTask = ({ taskId, caseId, onClose }) => {
   const task = useDocument(getTaskPath({ orgId: useOrganisation().id, caseId, taskId }));
   const caseSummary = useCase(caseId);
-  if (task === undefined || caseSummary === undefined) {
-    return (
-      <ScrollPage>
-        <SkeletonRows rowCount={3} hasAvatar={false} />
-      </ScrollPage>
-    );
-  }
+  if (task === undefined || caseSummary === undefined) return <SkeletonPage />;
 
   const unavailableState = getUnavailableState(task, caseSummary);
   return unavailableState ? (

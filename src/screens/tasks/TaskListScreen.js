@@ -5,6 +5,7 @@ import EmptyState from "../../components/common/EmptyState";
 import FloatingAction from "../../components/common/FloatingAction";
 import HeaderBar from "../../components/common/HeaderBar";
 import SegmentedControl from "../../components/common/SegmentedControl";
+import SkeletonPage from "../../components/common/SkeletonPage";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import FeedLoader from "../../components/sync/FeedLoader";
 import SyncIndicator from "../../components/sync/SyncIndicator";
@@ -32,7 +33,7 @@ const EMPTY_STATES = {
 const SegmentTasks = ({ segment }) => {
   const { userId } = useSession();
   const { tasks, hasMoreDone, showMoreDone } = useTaskList(segment === "mine" ? userId : null);
-  if (!tasks) return null;
+  if (!tasks) return <SkeletonPage />;
   const moreButton = (
     <ActionButton variant="text" label="Show more" onPress={showMoreDone} style={styles.more} />
   );
