@@ -139,3 +139,18 @@ export const getCareAlerts = (intakeValues) =>
   [getPacemakerAlert, getEmbalmingAlert, getInfectionAlert]
     .map((getAlert) => getAlert(intakeValues ?? {}))
     .filter(Boolean);
+
+const PACEMAKER_SUMMARIES = {
+  yes: "Pacemaker",
+  no: "No pacemaker",
+  unknown: "Pacemaker unknown",
+  removed: "Pacemaker removed",
+};
+const EMBALMING_SUMMARIES = { given: "Embalming permitted", refused: "Embalming refused" };
+
+/** States both answers, also those that raise no alert: "No pacemaker · Embalming permitted". */
+export const describeCare = ({ pacemaker, embalmingPermission }) =>
+  [
+    PACEMAKER_SUMMARIES[pacemaker] ?? "Pacemaker not recorded",
+    EMBALMING_SUMMARIES[embalmingPermission] ?? "No embalming permission",
+  ].join(" · ");

@@ -1,4 +1,4 @@
-import { getCareAlerts } from "./intake.js";
+import { describeCare, getCareAlerts } from "./intake.js";
 
 test.each([
   [undefined, []],
@@ -10,4 +10,14 @@ test.each([
   ],
 ])("%j raises the alerts %j", (values, expected) => {
   expect(getCareAlerts(values).map(({ title }) => title)).toEqual(expected);
+});
+
+test.each([
+  [{}, "Pacemaker not recorded · No embalming permission"],
+  [
+    { pacemaker: "removed", embalmingPermission: "given" },
+    "Pacemaker removed · Embalming permitted",
+  ],
+])("the care summary of %j is %s", (values, expected) => {
+  expect(describeCare(values)).toBe(expected);
 });

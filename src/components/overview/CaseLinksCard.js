@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { describeCare } from "../../../domain/intake";
 import { getMemberName } from "../../../domain/memberName";
 import { useMembers } from "../../hooks/useMembers";
 import Card from "../common/Card";
@@ -23,7 +24,7 @@ const CaseLinksCard = ({ caseSummary, vitals, demographics }) => {
       <MenuRow
         icon="phone-incoming-outline"
         label="First call and care"
-        description="Removal, pacemaker, embalming"
+        description={describeCare(caseSummary)}
         onPress={() => navigation.navigate("FirstCall", { caseId })}
       />
       {vitals && demographics && (

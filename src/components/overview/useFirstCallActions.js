@@ -1,10 +1,8 @@
 import { formatAddress } from "../../../domain/address";
-import { getCallUrl } from "../../../domain/phone";
 import { useAdapters } from "../../hooks/useAdapters";
 import IconAction from "../common/IconAction";
 import { showToast } from "../common/showToast";
-
-const reportFailure = (title, message) => () => showToast({ tone: "error", title, message });
+import CallButton from "../family/CallButton";
 
 /** Returns `DetailRow` props by intake field: directions to the address, and a call to the caller. */
 export const useFirstCallActions = (intake) => {
@@ -13,11 +11,11 @@ export const useFirstCallActions = (intake) => {
   const address = formatAddress(removalAddress);
 
   const openDirections = () =>
-    links.openDirections(address).catch(reportFailure("Directions could not be opened", address));
-  const startCall = () =>
     links
-      .openUrl(getCallUrl(callerPhone))
-      .catch(reportFailure("The call could not be started", callerPhone));
+      .openDirections(address)
+      .catch(() =>
+        showToast({ tone: "error", title: "This device has no maps app", message: address }),
+      );
 
   return {
     removalAddress: address && {
@@ -27,14 +25,7 @@ export const useFirstCallActions = (intake) => {
       ),
     },
     callerPhone: callerPhone && {
-      trailing: (
-        <IconAction
-          variant="tonal"
-          icon="phone"
-          label={`Call ${callerName ?? "the caller"}`}
-          onPress={startCall}
-        />
-      ),
+      trailing: <CallButton contact={{ name: callerName ?? "the caller", phone: callerPhone }} />,
     },
   };
 };

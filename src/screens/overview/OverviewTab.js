@@ -4,6 +4,7 @@ import { isPreNeedType } from "../../../domain/newCaseForm";
 import Card from "../../components/common/Card";
 import RefreshBar from "../../components/common/RefreshBar";
 import ScrollPage from "../../components/common/ScrollPage";
+import InformantRow from "../../components/family/InformantRow";
 import LatestNoteCard from "../../components/notes/LatestNoteCard";
 import CareAlerts from "../../components/overview/CareAlerts";
 import CaseLinksCard from "../../components/overview/CaseLinksCard";
@@ -28,13 +29,14 @@ const OverviewTab = ({ route }) => {
   const demographics = useLoadedCaseRecord(caseId, "demographics");
   const intake = useLoadedCaseRecord(caseId, "intake");
   const tags = useCaseDocuments(caseId, "tags");
-  const { isRefreshing } = useCaseDetailState(caseId, "tags");
+  const { isLoaded: areTagsLoaded, isRefreshing } = useCaseDetailState(caseId, "tags");
   if (!caseSummary || !tags) return null;
 
   const records = { caseSummary, vitals, demographics };
   const decedentTag = findDecedentTag(tags);
   const isPreNeed = isPreNeedType(organisation, caseSummary.caseType);
-  const isAwaitingRemoval = !decedentTag && !isCaseClosed(caseSummary);
+  const isUntagged = areTagsLoaded && !decedentTag && !isPreNeed;
+  const isAwaitingRemoval = isUntagged && !isCaseClosed(caseSummary);
 
   return (
     <>
@@ -44,8 +46,9 @@ const OverviewTab = ({ route }) => {
         {isAwaitingRemoval && intake && <FirstCallCard caseId={caseId} intake={intake} />}
         {caseSummary.status === "draft" && !isPreNeed && <DraftCard caseSummary={caseSummary} />}
         <Card hasRows>
-          {(decedentTag || !isPreNeed) && <WhereaboutsRow caseId={caseId} tag={decedentTag} />}
+          {(decedentTag || isUntagged) && <WhereaboutsRow caseId={caseId} tag={decedentTag} />}
           <ServiceRow caseSummary={caseSummary} />
+          <InformantRow caseId={caseId} />
         </Card>
         <CertificateCard {...records} isPreNeed={isPreNeed} />
         <NextTasksCard caseId={caseId} />
