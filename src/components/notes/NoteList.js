@@ -2,18 +2,18 @@ import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
+import { useCaseDocumentPages } from "../../hooks/useCaseDocumentPages";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useMarkNotesRead } from "../../hooks/useMarkNotesRead";
 import { useMembers } from "../../hooks/useMembers";
-import { useNotePages } from "../../hooks/useNotePages";
 import { useBlockedChanges } from "../../hooks/useQueuedChanges";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";
+import OlderPageFooter from "../caseDetail/OlderPageFooter";
 import EmptyState from "../common/EmptyState";
 import useListContentStyle from "../common/useListContentStyle";
 import ChangeSheet from "../sync/ChangeSheet";
 import NoteActionsSheet from "./NoteActionsSheet";
 import NoteCard from "./NoteCard";
-import OlderNotesFooter from "./OlderNotesFooter";
 
 const NoNotesState = ({ isEditable }) => (
   <EmptyState
@@ -33,7 +33,7 @@ const NoteList = ({ caseId, isEditable, ref }) => {
   const formatTime = useTimeFormatter();
   const contentStyle = useListContentStyle();
   const blockedEntries = useBlockedChanges();
-  const { documents: notes, ...paging } = useNotePages(caseId);
+  const { documents: notes, ...paging } = useCaseDocumentPages(caseId, "notes");
   // The id outlasts `isOpen`, so that the sheet keeps its note while it closes.
   const [menu, setMenu] = useState({ noteId: null, isOpen: false });
   const [reviewedMutationId, setReviewedMutationId] = useState(null);
@@ -65,7 +65,9 @@ const NoteList = ({ caseId, isEditable, ref }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}
         ListEmptyComponent={notes && <NoNotesState isEditable={isEditable} />}
-        ListFooterComponent={paging.hasOlderPage ? <OlderNotesFooter {...paging} /> : null}
+        ListFooterComponent={
+          paging.hasOlderPage ? <OlderPageFooter noun="notes" {...paging} /> : null
+        }
       />
       {menuNote && (
         <NoteActionsSheet

@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Timestamp } from "firebase-admin/firestore";
 
-import { getNotePath } from "../../../domain/note";
 import { listCaseDocuments } from "../../../src/storage/documents";
 import { openUserDatabase } from "../../../src/storage/openDatabase";
 import { pressButton, selectTab, typeText } from "../../support/app";
@@ -18,13 +17,16 @@ export const addServerNote = async (member, caseId, changedFields) => {
   return documentId;
 };
 
-/** Writes "Note 0" (the newest) and older notes, dated before any phone's sync cursor. */
+/**
+ * Writes "Note 0" (the newest) and older notes, dated before any phone's sync cursor. Their parent
+ * matches the phone's collection-group query but no trigger, which the emulator would run serially.
+ */
 export const addPastNotes = async (fields, noteCount) => {
   const { firestore } = getAdmin();
   const batch = firestore.batch();
   for (let index = 0; index < noteCount; index += 1) {
     const createdAt = Timestamp.fromMillis(Date.UTC(2025, 0, 9) - index * 60_000);
-    batch.set(firestore.doc(getNotePath(fields.caseId, `note-${index}`)), {
+    batch.set(firestore.doc(`untriggered/${fields.caseId}/notes/note-${index}`), {
       ...fields,
       body: `Note ${index}`,
       mentionIds: [],
