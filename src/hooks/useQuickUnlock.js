@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { useAccount } from "./useAccount";
 import { useAdapters } from "./useAdapters";
@@ -18,11 +19,20 @@ export const useQuickUnlock = () => {
 
 /** `{ name, label, icon }`; null when the phone has no screen lock; undefined while loading. */
 export const useBiometricMethod = () => {
-  const { biometrics } = useAdapters();
-  return useQuery({
+  const { appState, biometrics } = useAdapters();
+  const { data, refetch } = useQuery({
     queryKey: ["biometricMethod"],
     queryFn: async () => BIOMETRIC_METHODS[await biometrics.getMethod()] ?? null,
-    // The user can change it in the phone's settings at any time.
     staleTime: 0,
-  }).data;
+  });
+
+  // The user may be back from changing it in the phone's settings.
+  useEffect(
+    () =>
+      appState.subscribe((state) => {
+        if (state === "active") refetch();
+      }),
+    [appState, refetch],
+  );
+  return data;
 };

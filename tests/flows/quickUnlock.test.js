@@ -136,6 +136,17 @@ describe("nothing shows through the lock", () => {
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith("Margaret O’Neill");
   });
 
+  test("the native date picker is closed", async () => {
+    const phone = await launchWithPasscode(await createStaffUser());
+    await pressButton("New case");
+    await pressButton(/calendar/i);
+    await screen.findByLabelText("Picker date");
+
+    await returnAfterSixMinutes(phone);
+
+    expect(screen.queryByLabelText("Picker date", INCLUDE_HIDDEN)).toBeNull();
+  });
+
   test("a tapped notification opens only after the unlock", async () => {
     const { orgId, director } = await createTeam();
     const targetPath = getCaseTargetPath(await director.createCase(), "notes");

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { launchSignedIn, pressButton, submitSignInForm, typeText } from "../support/app";
 import {
@@ -58,6 +58,19 @@ test("a wrong password is reported and the typed text is kept", async () => {
   expect(await screen.findByText("The email or password is incorrect.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Email")).toHaveDisplayValue(email);
   expect(screen.getByLabelText("Password")).toHaveDisplayValue("mistyped");
+});
+
+test("submitting twice signs in once", async () => {
+  const user = await createUser({ orgIds: [] });
+  const phone = await launchPhone();
+  const openDatabase = jest.spyOn(phone.adapters.database, "open");
+  await submitSignInForm(user);
+
+  fireEvent(screen.getByLabelText("Password"), "submitEditing");
+
+  await screen.findByText("No organisation");
+  await phone.kill();
+  expect(openDatabase.mock.calls.filter(([name]) => name.includes(user.id))).toHaveLength(1);
 });
 
 test("an email with capitals and surrounding spaces is accepted", async () => {

@@ -67,13 +67,26 @@ export default async ({ page, capture, setOffline, admin }) => {
   await captureWhen("Signing in needs a connection", "lock-switch-offline");
   await pressButton("Cancel");
   await pressDigits("2580");
+  await pressButton(/Two-factor sign-in/);
+  await captureWhen("Two-factor set-up needs a connection", "two-factor-offline");
+  await pressButton(/^Back$/);
+  await page.getByRole("tab", { name: "Cases" }).click();
+  await pressButton("New case");
+  await page.getByRole("radio").first().click();
+  await page.getByLabel("Last name", { exact: true }).fill("Lindgren");
+  await pressButton("Create case");
+  await page.getByRole("tab", { name: "Overview" }).waitFor();
+  await pressButton(/^Back$/);
+  await page.getByRole("tab", { name: "Settings" }).click();
   await pressButton("Sign out");
   await captureWhen("Sign out of Laurel?", "sign-out");
   await pressButton("Sign out");
   await page.getByLabel("Email", { exact: true }).waitFor();
-  await setOffline(false);
   // In a browser the stack navigator leaves the page at a fixed height, which a reload clears.
   await page.reload();
+  await submitPassword(TEST_LOGINS.theo);
+  await captureWhen("Sign-in needs a connection", "sign-in-offline");
+  await setOffline(false);
 
   await submitPassword(TEST_LOGINS.theo);
   await enterCode("081");

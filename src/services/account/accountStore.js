@@ -71,7 +71,6 @@ export const createAccountStore = ({ adapters, firebaseConfig }) => {
     await closeUser(user);
     if (shouldEraseCache) await eraseUserCache(userId);
     await outbox.sendAll();
-    await adapters.pushGateway.dismissAll();
   };
 
   const endSession = (options) => {
@@ -139,7 +138,13 @@ export const createAccountStore = ({ adapters, firebaseConfig }) => {
     });
 
   const submitPassword = async (credentials) => {
-    pendingSignIn = await verifyPassword(environment, credentials);
+    const signIn = await verifyPassword(environment, credentials);
+    // The keyboard can submit the form again while the first request is in flight.
+    if (pendingSignIn || state.getSnapshot().status !== "signedOut") {
+      await signIn.firebase.close();
+      return;
+    }
+    pendingSignIn = signIn;
     if (pendingSignIn.user.twoFactorEnabled) state.update({ status: "awaitingCode" });
     else await completeSignIn(pendingSignIn);
   };
