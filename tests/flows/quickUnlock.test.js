@@ -139,7 +139,7 @@ describe("nothing shows through the lock", () => {
   test("the native date picker is closed", async () => {
     const phone = await launchWithPasscode(await createStaffUser());
     await pressButton("New case");
-    await pressButton(/calendar/i);
+    await pressButton("Pick Date of death");
     await screen.findByLabelText("Picker date");
 
     await returnAfterSixMinutes(phone);
