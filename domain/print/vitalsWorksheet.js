@@ -54,7 +54,7 @@ export const renderVitalsWorksheet = ({
   return renderPage({
     organisation: context.organisation,
     title: "Vitals worksheet",
-    heading: formatLegalName(caseSummary),
+    heading: formatLegalName(vitals),
     subheading: formatCaseReference(caseSummary),
     printedBy,
     printedAt,

@@ -2,7 +2,7 @@ import { renderVitalsWorksheet } from "./vitalsWorksheet.js";
 
 const renderWorksheet = ({ country = "US", vitals = {}, demographics = {} }) =>
   renderVitalsWorksheet({
-    caseSummary: { lastName: "Bélanger", caseNumber: "2027-0012" },
+    caseSummary: { caseNumber: "2027-0012" },
     vitals,
     demographics,
     context: { country, organisation: { name: "Alder Creek", timeZone: "America/Toronto" } },

@@ -38,7 +38,7 @@ export const useCaseHistory = (caseId) => {
   const [limit, setLimit] = useState(PAGE_SIZE);
   useNewestPage(orgId, caseId);
 
-  const { data: history } = useLocalQuery({
+  const { data: history, dataUpdatedAt } = useLocalQuery({
     queryKey: ["history", caseId, limit],
     read: (session) => readHistory(session, caseId, limit),
     watches: { collections: [AUDIT_EVENTS, SYNC_MARKERS, "tasks", "family"], caseId },
@@ -51,10 +51,10 @@ export const useCaseHistory = (caseId) => {
   });
   const isPageMissing = hasOlderPage && contiguousCount < limit;
 
-  // `contiguousCount` repeats the fetch until the pages reach `limit`.
+  // `dataUpdatedAt` repeats the fetch after each page, until the pages reach `limit`.
   useEffect(() => {
     if (isPageMissing && isOnline) fetchOlderPage();
-  }, [isPageMissing, isOnline, contiguousCount, fetchOlderPage]);
+  }, [isPageMissing, isOnline, dataUpdatedAt, fetchOlderPage]);
 
   const getOlderState = () => {
     if (!isPageMissing) return hasOlderPage || contiguousCount > limit ? "available" : "none";

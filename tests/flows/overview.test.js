@@ -168,7 +168,13 @@ test("a case that is closed offers no edit", async () => {
 });
 
 describe("a case that holds only the specification's fields", () => {
-  const NAME = { firstName: "Margaret", lastName: "O’Neill", dod: "2025-01-08" };
+  const VITALS = {
+    firstName: "Margaret",
+    lastName: "O’Neill",
+    sex: "Female",
+    dod: "2025-01-08",
+    placeOfDeath: "Mercy Hospice",
+  };
   let caseId;
 
   beforeEach(async () => {
@@ -178,17 +184,14 @@ describe("a case that holds only the specification's fields", () => {
     const syncFields = { orgId: team.orgId, version: 1, updatedAt: now };
     await firestore.doc(`cases/${caseId}`).set({
       ...syncFields,
-      ...NAME,
       caseNumber: "2025-0007",
       caseType: "burial",
       status: "active",
       directorId: team.director.id,
       createdAt: now,
     });
-    await firestore
-      .doc(`cases/${caseId}/vitals/main`)
-      .set({ ...syncFields, ...NAME, caseId, sex: "Female", placeOfDeath: "Mercy Hospice" });
-    await launchOnOverview(team.director);
+    await firestore.doc(`cases/${caseId}/vitals/main`).set({ ...syncFields, ...VITALS, caseId });
+    await launchOnOverview(team.director, ".*2025-0007");
   });
 
   test("opens in every tab", async () => {

@@ -32,17 +32,26 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await capture("history");
   await page.mouse.move(190, 500);
   await page.mouse.wheel(0, 9000);
+  await page.getByText("Demographics").last().waitFor();
+  await page.mouse.wheel(0, 9000);
   await capture("history-end");
   await goBack();
   await press("Add Father’s name");
   await page.getByText("Marriage and parents").waitFor();
   await capture("overview-missing-item");
-  await press("Close");
+  await press("Informant’s address: same as…");
+  await capture("overview-same-as");
+  await press(/^Home address/, "radio");
+  await press("Choose Informant’s name from the family");
+  await capture("overview-choose-person");
+  await press(/^Claire/, "radio");
+  await press("Save");
+  await page.getByText("Informant · Daughter").waitFor();
   await goBack();
 
   await openCase("Ruth");
   await capture("overview-first-call");
-  await reveal("Industry");
+  await reveal("Next tasks");
   await capture("overview-certificate");
   await press(/^First call and care/);
   await page.getByText("Care alerts").waitFor();
@@ -62,6 +71,16 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
     await capture(`overview-${state}`);
     await goBack();
   }
+
+  await admin.firestore.recursiveDelete(
+    admin.firestore.collection("cases/doris-greene/auditEvents"),
+  );
+  await openCase("Doris");
+  await press(/^History/);
+  await page.getByText("No changes recorded yet").waitFor();
+  await capture("history-empty");
+  await goBack();
+  await goBack();
 
   await openCase("Samuel");
   await setOffline(true);
