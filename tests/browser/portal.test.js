@@ -48,9 +48,6 @@ test("an edit on the office page shows there and in the app", async () => {
   await office.getByRole("button", { name: "Save" }).click();
 
   await office.getByRole("definition").getByText("Mercy Hospice").waitFor();
-  await app
-    .getByRole("button", { name: /Mercy Hospice/ })
-    .last()
-    .waitFor();
+  await app.getByText("Mercy Hospice").filter({ visible: true }).last().waitFor();
   expect(errors).toEqual([]);
 });

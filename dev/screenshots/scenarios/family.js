@@ -1,4 +1,5 @@
 import path from "node:path";
+import { FieldValue } from "firebase-admin/firestore";
 
 import { getTestPorts } from "../../environment.js";
 import { HOST } from "../../ports.js";
@@ -14,7 +15,7 @@ const captureStandIn = async (context, name) => {
   await page.close();
 };
 
-export default async ({ page, capture, signIn, setOffline }) => {
+export default async ({ page, capture, signIn, setOffline, admin }) => {
   const press = (name) => page.getByRole("button", { name, exact: true }).last().click();
   const waitForText = (text) => page.getByText(text).last().waitFor();
   const openFamily = async (name) => {
@@ -31,7 +32,7 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await openFamily("Margaret");
   await waitForText("Not delivered");
   await capture("family-thread");
-  await press(/^Family contacts/);
+  await press(/(All \d|Details)$/);
   await waitForText("Bridget Doyle");
   await capture("family-contacts");
   await press("Edit Claire O’Neill");
@@ -57,6 +58,11 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await waitForText("Enter the contact’s name");
   await capture("family-contact-errors");
   await press("Close");
+  await page.getByRole("tab", { name: "Overview" }).click();
+  await press(/^Informant/);
+  await waitForText("No family contacts");
+  await capture("family-contacts-empty");
+  await press("Back");
   await press("Back");
 
   await openFamily("Frances");
@@ -65,7 +71,7 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await press("Back");
 
   await openFamily("María");
-  await press(/^Family contacts/);
+  await press(/(All \d|Details)$/);
   await capture("family-contacts-long");
   await press("Back");
   await setOffline(true);
@@ -75,7 +81,12 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await capture("family-offline");
   await replyBox.fill("Thank you for your patience. ".repeat(350));
   await capture("family-too-long");
+  await admin.firestore
+    .doc("cases/maria-guadalupe-de-la-cruz-ng")
+    .update({ status: "closed", version: FieldValue.increment(1) });
   await setOffline(false);
+  await waitForText(/· Not accepted$/);
+  await capture("family-rejected");
 
   for (const name of ["portal", "office"]) await captureStandIn(page.context(), name);
 };

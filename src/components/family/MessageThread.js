@@ -96,7 +96,6 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
       <FlatList
         ref={ref}
         inverted
-        aria-label="Messages"
         data={messages}
         renderItem={renderMessage}
         onEndReached={paging.showOlderPage}

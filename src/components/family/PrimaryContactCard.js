@@ -27,7 +27,7 @@ const PrimaryContactCard = ({ caseId, isEditable }) => {
       <Card hasRows>
         {contact ? (
           <ListRow
-            label={`Family contacts: ${contact.name}, ${contacts.length} in all`}
+            accessibilityHint="Opens the family contacts"
             onPress={() => navigation.navigate("FamilyContacts", { caseId })}
             trailing={contact.phone ? <CallButton contact={contact} /> : null}
           >

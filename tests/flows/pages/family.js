@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Timestamp } from "firebase-admin/firestore";
 
-import { pressButton, typeText } from "../../support/app";
+import { pressButton, pressText, typeText } from "../../support/app";
 import { getAdmin } from "../../support/backend";
 import { openCase } from "./caseDetail";
 
@@ -22,7 +22,7 @@ export const sendReply = async (text) => {
   await waitFor(() => expect(screen.getByLabelText(REPLY_LABEL)).toHaveDisplayValue(""));
 };
 
-export const openContacts = () => pressButton(/^Family contacts/);
+export const openContacts = () => pressText("Details");
 
 /** "Message 0" is the newest. */
 export const addPastMessages = async ({ orgId, caseId }, messageCount) => {
