@@ -1,3 +1,10 @@
+/* A phone's window never scrolls; a browser's would, to show a focused field. */
+html,
+body,
+#root {
+  overflow: clip !important;
+}
+
 /* A phone draws no focus outline around a text field. */
 input,
 textarea {

@@ -96,6 +96,7 @@ export const CASE_DETAILS = {
       insideCityLimits: "Yes",
       informantName: "Claire O’Neill",
       informantRelationship: "Daughter",
+      dispositionPlace: "Alder Creek Crematory, Portland",
     },
     intake: { pacemaker: "yes", releaseStatus: "physician" },
   },

@@ -1,3 +1,5 @@
+import { replaceRows } from "./replaceRows.js";
+
 // A marker records how far something has been fetched. It commits with the rows that it covers.
 
 export const SYNC_MARKERS = "syncMarkers";
@@ -14,9 +16,11 @@ export const readMarker = async (executor, key) => {
   return row ? JSON.parse(row.value) : null;
 };
 
-export const writeMarker = (transaction, { key, orgId, value }) =>
-  transaction.run("REPLACE INTO sync_markers (key, org_id, value) VALUES (?, ?, ?)", [
-    key,
-    orgId,
-    JSON.stringify(value),
-  ]);
+export const writeMarkers = (transaction, markers) =>
+  replaceRows(
+    transaction,
+    "sync_markers",
+    markers.map(({ key, orgId, value }) => ({ key, org_id: orgId, value: JSON.stringify(value) })),
+  );
+
+export const writeMarker = (transaction, marker) => writeMarkers(transaction, [marker]);

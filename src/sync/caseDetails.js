@@ -1,4 +1,4 @@
-import { getDocsFromServer } from "firebase/firestore";
+import { dequal } from "dequal";
 
 import { OPEN_CASE_STATUSES } from "../../domain/caseStatus.js";
 import { COLLECTIONS, PREFETCHED_COLLECTIONS } from "../../domain/collections.js";
@@ -7,12 +7,13 @@ import {
   getCaseDetailMarkerKey,
   readMarker,
   SYNC_MARKERS,
-  writeMarker,
+  writeMarkers,
 } from "../storage/syncMarkers.js";
 import { commitInScope } from "./listen.js";
 import {
   createCaseDetailPageQuery,
   createCaseDetailsQuery,
+  fetchSnapshots,
   getPagePosition,
 } from "./remoteQueries.js";
 import { storeDocuments } from "./serverDocuments.js";
@@ -25,7 +26,7 @@ const PREFETCHED = "prefetched";
 
 const fetchPage = async (context, collection, caseId, position) => {
   const { pageSize, sortField } = COLLECTIONS[collection];
-  const { docs } = await getDocsFromServer(
+  const docs = await fetchSnapshots(
     createCaseDetailPageQuery(context, collection, caseId, position),
   );
   const isLastPage = docs.length < pageSize;
@@ -34,7 +35,7 @@ const fetchPage = async (context, collection, caseId, position) => {
 };
 
 const fetchAll = async (context, collection, caseIds) => {
-  const { docs } = await getDocsFromServer(createCaseDetailsQuery(context, collection, caseIds));
+  const docs = await fetchSnapshots(createCaseDetailsQuery(context, collection, caseIds));
   return { docs, collection, caseIds, nextPosition: null };
 };
 
@@ -43,18 +44,24 @@ const startFirstFetches = (context, collection, caseIds) =>
     ? caseIds.map((caseId) => fetchPage(context, collection, caseId, null))
     : [fetchAll(context, collection, caseIds)];
 
+const storeResponses = async (transaction, orgId, responses) => {
+  const documents = responses.flatMap(({ docs }) => docs.map(decodeSnapshot));
+  await storeDocuments(transaction, documents);
+  const markers = responses.flatMap(({ collection, caseIds, nextPosition }) =>
+    caseIds.map((caseId) => ({
+      key: getCaseDetailMarkerKey(caseId, collection),
+      orgId,
+      value: { nextPosition },
+    })),
+  );
+  await writeMarkers(transaction, markers);
+  for (const caseId of new Set(responses.flatMap(({ caseIds }) => caseIds))) {
+    transaction.recordChange({ collection: SYNC_MARKERS, caseId });
+  }
+};
+
 const commitResponses = (context, responses) =>
-  commitInScope(context, async (transaction) => {
-    const documents = responses.flatMap(({ docs }) => docs.map(decodeSnapshot));
-    await storeDocuments(transaction, documents);
-    for (const { collection, caseIds, nextPosition } of responses) {
-      for (const caseId of caseIds) {
-        const key = getCaseDetailMarkerKey(caseId, collection);
-        await writeMarker(transaction, { key, orgId: context.orgId, value: { nextPosition } });
-        transaction.recordChange({ collection: SYNC_MARKERS, caseId });
-      }
-    }
-  });
+  commitInScope(context, (transaction) => storeResponses(transaction, context.orgId, responses));
 
 export const loadCaseDetails = async (context, caseId, collection) => {
   const marker = await readMarker(context.database, getCaseDetailMarkerKey(caseId, collection));
@@ -66,11 +73,15 @@ export const loadCaseDetails = async (context, caseId, collection) => {
 };
 
 export const loadNextDetailPage = async (context, caseId, collection) => {
-  const marker = await readMarker(context.database, getCaseDetailMarkerKey(caseId, collection));
+  const key = getCaseDetailMarkerKey(caseId, collection);
+  const marker = await readMarker(context.database, key);
   if (!marker?.nextPosition) return;
-  await commitResponses(context, [
-    await fetchPage(context, collection, caseId, marker.nextPosition),
-  ]);
+  const page = await fetchPage(context, collection, caseId, marker.nextPosition);
+  await commitInScope(context, async (transaction) => {
+    // If the first page was fetched again meanwhile, this page no longer follows it.
+    if (!dequal(marker, await readMarker(transaction, key))) return;
+    await storeResponses(transaction, context.orgId, [page]);
+  });
 };
 
 const listCaseIdsToPrefetch = async ({ database, orgId }) => {

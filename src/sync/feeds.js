@@ -1,5 +1,3 @@
-import { getDocsFromServer } from "firebase/firestore";
-
 import { COLLECTIONS } from "../../domain/collections.js";
 import { decodeSnapshot } from "../../domain/firestoreCodec.js";
 import { getFeedMarkerKey, readMarker, SYNC_MARKERS, writeMarker } from "../storage/syncMarkers.js";
@@ -8,13 +6,14 @@ import {
   createBackfillQuery,
   createChangesQuery,
   createOpenDocumentsQuery,
+  fetchSnapshots,
   getPagePosition,
 } from "./remoteQueries.js";
 import { storeDocuments } from "./serverDocuments.js";
 
 // A feed keeps one collection of one organisation current. Its marker is
 // `{ cursor, backfillCount, backfillPosition, isBackfilled }`; `cursor` is an `updatedAt`.
-// `context` is `{ scope, database, firestore, orgId, userId, events, feedStates }`.
+// `context` is `{ scope, database, firestore, restFirestore, orgId, userId, events, feedStates }`.
 
 // Server timestamps are not in commit order, so a listener starts this much before its cursor.
 const CURSOR_OVERLAP_MS = 30_000;
@@ -39,12 +38,9 @@ const getUpdatedAt = (snapshot) => Math.floor(snapshot.get("updatedAt").toMillis
 export const initializeFeed = async (context, collection) => {
   if (await readFeedMarker(context, collection)) return;
   const { openFilter, backfillLimit = 0 } = COLLECTIONS[collection];
-  const [latest] = (await getDocsFromServer(createBackfillQuery(context, collection, null, 1)))
-    .docs;
+  const [latest] = await fetchSnapshots(createBackfillQuery(context, collection, null, 1));
   const openSnapshots =
-    latest && openFilter
-      ? (await getDocsFromServer(createOpenDocumentsQuery(context, collection))).docs
-      : [];
+    latest && openFilter ? await fetchSnapshots(createOpenDocumentsQuery(context, collection)) : [];
   await commitFeedDocuments(context, collection, openSnapshots, {
     cursor: latest ? getUpdatedAt(latest) : 0,
     backfillCount: 0,
@@ -59,7 +55,7 @@ export const backfillFeed = async (context, collection) => {
   let marker = await readFeedMarker(context, collection);
   while (!context.scope.isStopped() && !marker.isBackfilled) {
     const pageSize = Math.min(BACKFILL_PAGE_SIZE, backfillLimit - marker.backfillCount);
-    const { docs } = await getDocsFromServer(
+    const docs = await fetchSnapshots(
       createBackfillQuery(context, collection, marker.backfillPosition, pageSize),
     );
     const backfillCount = marker.backfillCount + docs.length;

@@ -1,29 +1,33 @@
-import {
-  collection as collectionReference,
-  collectionGroup,
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  Timestamp,
-  where,
-} from "firebase/firestore";
+import * as realtime from "firebase/firestore";
+import * as rest from "firebase/firestore/lite";
 
 import { COLLECTIONS } from "../../domain/collections.js";
+import { withTimeout } from "./withTimeout.js";
 
 // Every query that the phone makes. Each needs its index in firestore.indexes.json.
-// `source` is `{ firestore, orgId, userId }`.
+// `source` is `{ firestore, restFirestore, orgId, userId }`.
+//
+// Only listeners use the realtime client. To it a one-time read is a listener that starts and stops,
+// and a first sync's hundreds of them would hold up the stream that carries live changes.
 
-const createQuery = ({ firestore, orgId, userId }, collection, ...constraints) => {
+const FETCH_TIMEOUT_MS = 45_000;
+
+const buildQuery = (sdk, firestore, { orgId, userId }, collection, constraints) => {
   const { isNested, isPersonal } = COLLECTIONS[collection];
-  return query(
-    isNested ? collectionGroup(firestore, collection) : collectionReference(firestore, collection),
-    where("orgId", "==", orgId),
-    ...(isPersonal ? [where("userId", "==", userId)] : []),
+  return sdk.query(
+    isNested ? sdk.collectionGroup(firestore, collection) : sdk.collection(firestore, collection),
+    sdk.where("orgId", "==", orgId),
+    ...(isPersonal ? [sdk.where("userId", "==", userId)] : []),
     ...constraints,
   );
 };
+
+const createQuery = (source, collection, ...constraints) =>
+  buildQuery(rest, source.restFirestore, source, collection, constraints);
+
+/** Resolves with the document snapshots of any query here but `createChangesQuery`. */
+export const fetchSnapshots = async (restQuery) =>
+  (await withTimeout(rest.getDocs(restQuery), FETCH_TIMEOUT_MS)).docs;
 
 /** Where the next page starts. It keeps the timestamp's full precision. */
 export const getPagePosition = (snapshot, collection, field) => {
@@ -33,34 +37,37 @@ export const getPagePosition = (snapshot, collection, field) => {
 };
 
 const getPageConstraints = (field, position, pageSize) => [
-  orderBy(field, "desc"),
-  orderBy(documentId(), "desc"),
+  rest.orderBy(field, "desc"),
+  rest.orderBy(rest.documentId(), "desc"),
   ...(position
-    ? [startAfter(new Timestamp(position.seconds, position.nanoseconds), position.key)]
+    ? [rest.startAfter(new rest.Timestamp(position.seconds, position.nanoseconds), position.key)]
     : []),
-  limit(pageSize),
+  rest.limit(pageSize),
 ];
 
 export const createChangesQuery = (source, collection, sinceMs) =>
-  createQuery(source, collection, where("updatedAt", ">", new Date(sinceMs)), orderBy("updatedAt"));
+  buildQuery(realtime, source.firestore, source, collection, [
+    realtime.where("updatedAt", ">", new Date(sinceMs)),
+    realtime.orderBy("updatedAt"),
+  ]);
 
 export const createOpenDocumentsQuery = (source, collection) => {
   const { field, values } = COLLECTIONS[collection].openFilter;
-  return createQuery(source, collection, where(field, "in", values));
+  return createQuery(source, collection, rest.where(field, "in", values));
 };
 
 export const createBackfillQuery = (source, collection, position, pageSize) =>
   createQuery(source, collection, ...getPageConstraints("updatedAt", position, pageSize));
 
 export const createCaseDetailsQuery = (source, collection, caseIds) =>
-  createQuery(source, collection, where("caseId", "in", caseIds));
+  createQuery(source, collection, rest.where("caseId", "in", caseIds));
 
 export const createCaseDetailPageQuery = (source, collection, caseId, position) => {
   const { sortField, pageSize } = COLLECTIONS[collection];
   return createQuery(
     source,
     collection,
-    where("caseId", "==", caseId),
+    rest.where("caseId", "==", caseId),
     ...getPageConstraints(sortField, position, pageSize),
   );
 };

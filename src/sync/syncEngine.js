@@ -12,7 +12,7 @@ import { startUserSync } from "./userSync.js";
  * A user's background work. Nothing touches the network until `start` or `startSending`.
  *
  * - `events`: "conflict" and "rejected" with the server's result; "error" for each failed attempt.
- *   "saveFailed" when a change could not be queued.
+ *   "saveFailed" when a change could not be queued; "reconnect" when the listeners restart.
  * - `connection`: an observable `{ isOnline }`.
  * - `feedStates`: an observable whose feed marker keys are true while that listener is current.
  */
@@ -50,6 +50,7 @@ export const createSyncEngine = ({
   const resume = () => {
     events.emit("resume");
     if (!getDetailContext) return;
+    events.emit("reconnect");
     restartFirestore();
     measureClockOffset();
   };
@@ -86,8 +87,16 @@ export const createSyncEngine = ({
   const start = () => {
     if (scope.isStopped() || getDetailContext) return;
     startSending();
-    const { firestore } = getFirebase();
-    getDetailContext = startUserSync({ scope, database, firestore, userId, events, feedStates });
+    const { firestore, restFirestore } = getFirebase();
+    getDetailContext = startUserSync({
+      scope,
+      database,
+      firestore,
+      restFirestore,
+      userId,
+      events,
+      feedStates,
+    });
     measureClockOffset();
   };
 

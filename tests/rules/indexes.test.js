@@ -20,6 +20,8 @@ jest.mock("firebase/firestore", () => ({
   query: (source, ...constraints) => ({ ...source, fields: constraints.filter(Boolean) }),
 }));
 
+jest.mock("firebase/firestore/lite", () => jest.requireMock("firebase/firestore"));
+
 const SOURCE = { firestore: null, orgId: "org1", userId: "user1" };
 
 const listCollections = (predicate) =>

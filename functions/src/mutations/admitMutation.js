@@ -3,6 +3,10 @@ import { z } from "zod";
 import { envelopeSchema, MAX_MUTATION_LENGTH } from "../../../domain/mutations/envelope.js";
 import { getHandler } from "../../../domain/mutations/registry.js";
 
+// Firestore refuses a lone surrogate, which would fail the transaction on every retry.
+const parseWellFormed = (json) =>
+  JSON.parse(json, (_, value) => (typeof value === "string" ? value.toWellFormed() : value));
+
 /** The checks that need no document. Returns `{ mutation }`, or `{ result }` when refused. */
 export const admitMutation = (input, author) => {
   const reject = (reason, message) => ({
@@ -12,11 +16,11 @@ export const admitMutation = (input, author) => {
   const { data: mutation, error } = envelopeSchema.safeParse(input);
   if (error) return reject("invalid-mutation", z.prettifyError(error));
 
-  const mutationLength = JSON.stringify(mutation).length;
-  if (mutationLength > MAX_MUTATION_LENGTH) {
+  const json = JSON.stringify(mutation);
+  if (json.length > MAX_MUTATION_LENGTH) {
     return reject(
       "too-large",
-      `The mutation has ${mutationLength} characters; the limit is ${MAX_MUTATION_LENGTH}`,
+      `The mutation has ${json.length} characters; the limit is ${MAX_MUTATION_LENGTH}`,
     );
   }
   const handler = getHandler(mutation);
@@ -32,5 +36,5 @@ export const admitMutation = (input, author) => {
   if (!author.orgIds.includes(mutation.orgId)) {
     return reject("not-member", "You are no longer a member of this organisation.");
   }
-  return { mutation };
+  return { mutation: parseWellFormed(json) };
 };

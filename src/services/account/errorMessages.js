@@ -1,10 +1,11 @@
-// The Functions SDK reports a network failure as "functions/internal".
+// The Functions SDK reports a network failure as "functions/internal", and Firestore Lite as "unknown".
 const CONNECTION_ERROR_CODES = [
   "auth/network-request-failed",
   "functions/deadline-exceeded",
   "functions/internal",
   "functions/unavailable",
   "unavailable",
+  "unknown",
 ];
 
 const WRONG_CREDENTIALS_MESSAGE = "The email or password is incorrect.";

@@ -38,13 +38,14 @@ export const watchToken = (session, onRevoked) => {
     if (REFUSAL_CODES.includes(error.code)) checkToken();
   };
 
-  // Auth would otherwise learn of a password change only at the hourly token refresh.
+  // Auth would otherwise learn of a password change only at the hourly token refresh. A reload
+  // restarts every listener, so it is made only when they restart anyway.
   const reloadAccount = scope.createWorker(async () => {
     if (firebase.auth.currentUser) await reload(firebase.auth.currentUser);
   });
 
-  events.on("resume", reloadAccount);
-  scope.onStop(() => events.off("resume", reloadAccount));
+  events.on("reconnect", reloadAccount);
+  scope.onStop(() => events.off("reconnect", reloadAccount));
   events.on("error", handleError);
   scope.onStop(() => events.off("error", handleError));
 
