@@ -14,33 +14,43 @@ export const startSender = ({ scope, firebase, database, queue, serverClock, eve
     await firebase.auth.authStateReady();
     // Firestore would refuse a signed-out write, which must pause the queue and fail nothing.
     if (!firebase.auth.currentUser) throw new Error("Cannot send mutations: no current user");
-    const response = await send(firebase, batch);
-    if (response.serverTime) await serverClock.recordServerTime(response.serverTime);
+    const response = await send(batch);
     await queue.settle(response);
 
     for (const result of response.results) {
       if (result.status === "conflict") events.emit("conflict", result);
       if (result.status === "rejected") events.emit("rejected", result);
     }
-    const deferredResult = response.results.find(({ status }) => status === "deferred");
-    if (deferredResult) throw new Error(`Mutation deferred: id=${deferredResult.id}`);
+    return response.results;
   };
 
-  const createLane = (send, isInLane) =>
-    scope.createWorker(async ({ failureCount, resetBackoff }) => {
-      const readBatch = async (count) =>
-        selectBatch((await readQueue(database)).filter(isInLane), count);
-      let batch = await readBatch(failureCount);
+  const createLane = (send, isInLane) => {
+    // Only an unanswered request shrinks the batch. If a deferral did, the deferred mutation would
+    // end up alone in every batch, and nothing behind it would be sent.
+    let unansweredCount = 0;
+    const readBatch = async () =>
+      selectBatch((await readQueue(database)).filter(isInLane), unansweredCount);
+
+    return scope.createWorker(async ({ resetBackoff }) => {
+      let batch = await readBatch();
       while (batch.length > 0 && !scope.isStopped()) {
-        await sendBatch(send, batch);
+        unansweredCount += 1;
+        const results = await sendBatch(send, batch);
+        unansweredCount = 0;
+        const deferredResult = results.find(({ status }) => status === "deferred");
+        if (deferredResult) throw new Error(`Mutation deferred: id=${deferredResult.id}`);
         resetBackoff();
-        batch = await readBatch(0);
+        batch = await readBatch();
       }
     });
+  };
 
   const lanes = [
-    createLane(sendThroughFunction, (entry) => !isPersonal(entry)),
-    createLane(sendDirectly, isPersonal),
+    createLane(
+      (batch) => serverClock.measureRequest(() => sendThroughFunction(firebase, batch)),
+      (entry) => !isPersonal(entry),
+    ),
+    createLane((batch) => sendDirectly(firebase, batch), isPersonal),
   ];
   const flush = () => Promise.all(lanes.map((startLane) => startLane()));
 

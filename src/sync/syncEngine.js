@@ -42,8 +42,7 @@ export const createSyncEngine = ({
   // An empty batch returns the server's time, and warms the function for the first save.
   const measureClockOffset = scope.createWorker(async () => {
     await getFirebase().auth.authStateReady();
-    const { serverTime } = await sendThroughFunction(getFirebase(), []);
-    await serverClock.recordServerTime(serverTime);
+    await serverClock.measureRequest(() => sendThroughFunction(getFirebase(), []));
   });
 
   /** Retries everything that is waiting, without further delay. */

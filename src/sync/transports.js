@@ -8,7 +8,7 @@ import { getHandler } from "../../domain/mutations/registry.js";
 
 // Both transports resolve with `{ results, documents }`, and reject when the answer is unknown.
 
-const REQUEST_TIMEOUT_MS = 20_000;
+export const REQUEST_TIMEOUT_MS = 20_000;
 
 export const sendThroughFunction = async ({ functions }, mutations) => {
   const call = httpsCallable(functions, "applyMutations", { timeout: REQUEST_TIMEOUT_MS });
