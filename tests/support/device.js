@@ -7,9 +7,9 @@ import { createNodeDatabase } from "../../dev/fakes/nodeDatabase.js";
 import { createNetworkProxy } from "./networkProxy.js";
 
 /** A phone without screens: real SQLite files, fake hardware, and a network of its own. */
-export const createDevice = async (adapterOverrides) => {
+export const createDevice = async (adapterOverrides, targetPorts) => {
   const directory = mkdtempSync(join(tmpdir(), "laurel-device-"));
-  const network = await createNetworkProxy();
+  const network = await createNetworkProxy(targetPorts);
   const adapters = {
     ...createFakeAdapters(),
     database: createNodeDatabase(directory),

@@ -1,4 +1,4 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import net from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createFirebaseConfig, getTestPorts } from "../../dev/environment.js";
@@ -6,6 +6,7 @@ import { HOST } from "../../dev/ports.js";
 
 const SERVICES = ["auth", "firestore", "functions"];
 const HTTP_REQUEST_LINE = /^[A-Z]+ \S+ HTTP\/1\.1\r\n/;
+const MUTATION_MARKER = '"mutationType"';
 
 /**
  * Creates one device's network: a TCP proxy in front of each emulator. Pass its `firebaseConfig`
@@ -13,6 +14,7 @@ const HTTP_REQUEST_LINE = /^[A-Z]+ \S+ HTTP\/1\.1\r\n/;
  */
 export async function createNetworkProxy(targetPorts = getTestPorts()) {
   const sockets = new Set();
+  const events = new EventEmitter();
   let state = "connected";
   let oneWayLatencyMs = 0;
   let requestCount = 0;
@@ -52,8 +54,13 @@ export async function createNetworkProxy(targetPorts = getTestPorts()) {
     const server = net.connect({ port: targetPorts[service], host: HOST, noDelay: true });
     trackSocket(server);
     let isResponseDropped = false;
+    let hasSentMutations = false;
 
     forwardData(client, server, (chunk) => {
+      if (service === "functions" && state === "connected" && chunk.includes(MUTATION_MARKER)) {
+        hasSentMutations = true;
+        events.emit("mutationRequest");
+      }
       if (!HTTP_REQUEST_LINE.test(chunk.toString("latin1"))) return true;
       requestCount += 1;
       if (service === "functions" && shouldDropResponse && state === "connected") {
@@ -63,6 +70,8 @@ export async function createNetworkProxy(targetPorts = getTestPorts()) {
       return true;
     });
     forwardData(server, client, () => {
+      if (hasSentMutations) events.emit("mutationResponse");
+      hasSentMutations = false;
       if (isResponseDropped) client.destroy();
       return !isResponseDropped;
     });
@@ -103,6 +112,18 @@ export async function createNetworkProxy(targetPorts = getTestPorts()) {
     dropNextResponse() {
       shouldDropResponse = true;
     },
+
+    /** Resolves when the device next posts mutations. The request goes on to the server. */
+    waitForMutationRequest: () => once(events, "mutationRequest"),
+
+    /** Resolves when the server next answers posted mutations. The answer is never delivered. */
+    hangAtMutationResponse: () =>
+      new Promise((resolve) => {
+        events.once("mutationResponse", () => {
+          state = "hanging";
+          resolve();
+        });
+      }),
 
     setLatency(roundTripMs) {
       oneWayLatencyMs = roundTripMs / 2;

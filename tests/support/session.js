@@ -6,13 +6,23 @@ import { countQueueEntries } from "../../src/storage/queueRows.js";
 import { getFeedMarkerKey } from "../../src/storage/syncMarkers.js";
 import { waitUntil } from "./waitUntil.js";
 
-/** Signs `user` in on `device` and starts syncing, without rendering anything. */
-export const openSession = async (device, user) => {
-  const adapters = { ...device.adapters, createAuthPersistence: () => inMemoryPersistence };
-  const { firebaseConfig } = device;
-  const session = await createUserSession({ adapters, firebaseConfig, userId: user.id });
+/** Opens `user`'s database and queue on `device`. It uses no network. */
+export const createSession = ({ adapters, firebaseConfig }, user) =>
+  createUserSession({
+    adapters: { ...adapters, createAuthPersistence: () => inMemoryPersistence },
+    firebaseConfig,
+    userId: user.id,
+  });
+
+export const startSession = async (session, user) => {
   await signInWithEmailAndPassword(session.getFirebase().auth, user.email, user.password);
   session.sync.start();
+};
+
+/** Signs `user` in on `device` and starts syncing, without rendering anything. */
+export const openSession = async (device, user) => {
+  const session = await createSession(device, user);
+  await startSession(session, user);
   return session;
 };
 

@@ -1,0 +1,42 @@
+import { once } from "node:events";
+import http from "node:http";
+import { text } from "node:stream/consumers";
+import { Mutex } from "async-mutex";
+
+import { getTestPorts } from "../../../dev/environment.js";
+import { HOST } from "../../../dev/ports.js";
+
+// The Firestore emulator ends overlapping transactions by a lock timeout of about 3 s, and a query
+// locks its whole collection there. So the mutex is shared by all simulations of a process.
+const mutex = new Mutex();
+
+const forwardRequest = async ({ url, headers: { authorization } }, body) => {
+  const response = await fetch(`http://${HOST}:${getTestPorts().functions}${url}`, {
+    method: "POST",
+    headers: { "Content-Type": "application/json", ...(authorization && { authorization }) },
+    body,
+  });
+  return { status: response.status, body: await response.text() };
+};
+
+/**
+ * Passes function calls to the emulator one at a time, in order of arrival, even when the caller
+ * has died meanwhile. `ports` are the emulators', with the gateway in place of the functions.
+ */
+export const createSerialGateway = async () => {
+  const server = http.createServer(async (request, response) => {
+    try {
+      const requestBody = await text(request);
+      const { status, body } = await mutex.runExclusive(() => forwardRequest(request, requestBody));
+      response.writeHead(status, { "Content-Type": "application/json" }).end(body);
+    } catch (error) {
+      // The request was cut short, or the emulator failed. The device sees a network error.
+      response.destroy(error);
+    }
+  });
+  await once(server.listen(0, HOST), "listening");
+  return {
+    ports: { ...getTestPorts(), functions: server.address().port },
+    close: () => once(server.close(), "close"),
+  };
+};
