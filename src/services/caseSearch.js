@@ -10,7 +10,13 @@ const MAX_BIGRAM_COUNT = 32;
 // fuse.js runs on the JavaScript thread, so it sees only this many candidates.
 const MAX_CANDIDATE_COUNT = 40;
 // 0.4 allows two wrong letters in five, which is what two swapped letters cost.
-const FUSE_OPTIONS = { keys: ["search_text"], threshold: 0.4, ignoreLocation: true };
+const FUSE_OPTIONS = {
+  keys: ["search_text"],
+  threshold: 0.4,
+  ignoreLocation: true,
+  ignoreFieldNorm: true,
+  includeScore: true,
+};
 
 // instr, unlike LIKE, has no wildcards: "%" and "_" are text.
 const CONTAINS = "(instr(search_text, ?) > 0)";
@@ -51,9 +57,11 @@ const listCandidates = ({ database }, { orgId, statuses, words }) => {
 const listNearMatches = async (session, search) => {
   const fuse = new Fuse(await listCandidates(session, search), FUSE_OPTIONS);
   const results = fuse.search({ $and: search.words.map((word) => ({ search_text: word })) });
+  // Only the matches with the fewest wrong letters: the rest are rarely the name that was meant.
+  const closestResults = results.filter(({ score }) => score === results[0].score);
   return readCaseRows(
     session,
-    results.slice(0, search.limit).map(({ item }) => item.id),
+    closestResults.slice(0, search.limit).map(({ item }) => item.id),
   );
 };
 

@@ -74,3 +74,9 @@ test("a first-letter typo finds the oldest of 20,000 cases", async () => {
 
   expect((await search("cowalski")).cases[0].id).toBe(oldestCase.id);
 }, 30_000);
+
+test("a typo lists only the closest names", async () => {
+  await cache.storeCases({ greene: { lastName: "Greene" }, barnes: { lastName: "Barnes" } });
+
+  expect(getIds((await search("grene")).cases)).toEqual(["greene"]);
+});

@@ -9,7 +9,7 @@ const CaseChoiceRow = ({ caseRow, onPress }) => {
   const dates = formatCaseDates(caseRow, useOrganisation().caseTypes);
   return (
     <ListRow label={getCaseLabel(caseRow, dates)} onPress={onPress}>
-      <CaseIdentity caseRow={caseRow} detail={dates} />
+      <CaseIdentity caseRow={caseRow} fact={dates} />
     </ListRow>
   );
 };

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatPersonName } from "../../../domain/personName";
 import { spacing } from "../../constants/theme";
@@ -7,26 +7,24 @@ import Avatar from "../common/Avatar";
 import CountBadge from "../common/CountBadge";
 import { formatCaseCaption, formatUnreadNotes } from "./caseLabels";
 import CaseStatusPill from "./CaseStatusPill";
+import { useIsNarrow } from "./useIsNarrow";
 
-// Widths in points at the default text size. The name keeps its room as they run out.
-const MIN_WIDTH_WITH_AVATAR = 350;
 const MIN_WIDTH_WITH_SIDE_PILL = 280;
 
-/** The avatar, name, unread badge, caption and status that a row and a card share. */
-const CaseIdentity = ({ caseRow, detail }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
-  const hasSidePill = scaledWidth >= MIN_WIDTH_WITH_SIDE_PILL;
+/** The avatar, name, unread badge, caption and status of a case. `fact` gets a line of its own. */
+const CaseIdentity = ({ caseRow, detail, fact }) => {
+  const hasAvatar = !useIsNarrow();
+  const hasSidePill = !useIsNarrow(MIN_WIDTH_WITH_SIDE_PILL);
   const { status, syncState, unreadNoteCount } = caseRow;
   const name = formatPersonName(caseRow);
   const pill = <CaseStatusPill status={status} syncState={syncState} />;
 
   return (
     <View style={styles.identity}>
-      {scaledWidth >= MIN_WIDTH_WITH_AVATAR && <Avatar name={name} />}
+      {hasAvatar && <Avatar name={name} />}
       <View style={styles.text}>
         <View style={styles.nameRow}>
-          <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
+          <AppText variant="rowTitle" style={styles.name}>
             {name}
           </AppText>
           <CountBadge count={unreadNoteCount} label={formatUnreadNotes(unreadNoteCount)} />
@@ -38,6 +36,11 @@ const CaseIdentity = ({ caseRow, detail }) => {
         >
           {formatCaseCaption(caseRow, detail)}
         </AppText>
+        {Boolean(fact) && (
+          <AppText variant="caption" weight="medium">
+            {fact}
+          </AppText>
+        )}
         {!hasSidePill && <View style={styles.lowerPill}>{pill}</View>}
       </View>
       {hasSidePill && pill}

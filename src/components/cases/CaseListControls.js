@@ -6,6 +6,7 @@ import { spacing } from "../../constants/theme";
 import ChoiceChip from "../common/ChoiceChip";
 import IconAction from "../common/IconAction";
 import CaseViewSheet from "./CaseViewSheet";
+import { useIsNarrow } from "./useIsNarrow";
 
 const LAYOUT_SWITCHES = {
   list: { nextLayout: "card", icon: "view-agenda-outline", label: "Show as cards" },
@@ -14,6 +15,7 @@ const LAYOUT_SWITCHES = {
 
 const CaseListControls = ({ view, onChange }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const { statusFilter, caseTypeFilter, layout } = view;
   const { nextLayout, ...layoutAction } = LAYOUT_SWITCHES[layout];
   return (
@@ -27,6 +29,7 @@ const CaseListControls = ({ view, onChange }) => {
           <ChoiceChip
             key={value}
             label={label}
+            isCompact={isNarrow}
             isSelected={statusFilter.includes(value)}
             onPress={() => onChange({ statusFilter: toggleFilterValue(statusFilter, value) })}
           />
@@ -57,7 +60,7 @@ const styles = StyleSheet.create({
     marginRight: -10,
     marginBottom: -spacing.md,
   },
-  chips: { gap: spacing.sm },
+  chips: { gap: 6 },
 });
 
 export default CaseListControls;

@@ -5,6 +5,7 @@ import Avatar from "../common/Avatar";
 import HeaderBar from "../common/HeaderBar";
 import SearchBar from "../common/SearchBar";
 import SyncIndicator from "../sync/SyncIndicator";
+import { useIsNarrow } from "./useIsNarrow";
 
 // First calls come at night, and "Good night" is a farewell.
 const getGreeting = (time) => {
@@ -17,11 +18,12 @@ const CaseListHeader = ({ searchText, onSearchTextChange }) => {
   const { displayName } = useCurrentUser();
   const [firstName] = displayName.split(" ");
   const greeting = getGreeting(useCurrentTime());
+  const isNarrow = useIsNarrow();
   return (
     <HeaderBar
       title={useOrganisation().name}
       overline={`${greeting}, ${firstName}`}
-      leading={<Avatar name={displayName} isOnHeader />}
+      leading={!isNarrow && <Avatar name={displayName} isOnHeader />}
       actions={<SyncIndicator />}
     >
       <SearchBar

@@ -2,10 +2,10 @@ import GroupedRow from "../common/GroupedRow";
 import CaseIdentity from "./CaseIdentity";
 import { getCaseLabel } from "./caseLabels";
 
-/** `detail` follows the case number. Other props go to `GroupedRow`. */
-const CaseRow = ({ caseRow, detail, ...rowProps }) => (
-  <GroupedRow label={getCaseLabel(caseRow, detail)} {...rowProps}>
-    <CaseIdentity caseRow={caseRow} detail={detail} />
+/** `detail` follows the case number, and `fact` goes under it. Other props go to `GroupedRow`. */
+const CaseRow = ({ caseRow, detail, fact, ...rowProps }) => (
+  <GroupedRow label={getCaseLabel(caseRow, detail, fact)} {...rowProps}>
+    <CaseIdentity caseRow={caseRow} detail={detail} fact={fact} />
   </GroupedRow>
 );
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 
+import { useMemberNames } from "../../hooks/useMembers";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import EmptyState from "../common/EmptyState";
 import HeaderBar from "../common/HeaderBar";
@@ -10,15 +11,17 @@ import ConnectionStrip from "../sync/ConnectionStrip";
 import CaseRow from "./CaseRow";
 
 /** The page behind a count of the Today strip. A row opens the case at `tab`. */
-const TodayCaseList = ({ title, caseRows, tab, getDetail, emptyState }) => {
+const TodayCaseList = ({ title, caseRows, tab, getFact, emptyState }) => {
   const navigation = useNavigation();
   const openCase = useOpenCase();
+  const memberNames = useMemberNames();
   const contentStyle = useListContentStyle();
 
   const renderItem = ({ item, index }) => (
     <CaseRow
       caseRow={item}
-      detail={getDetail(item)}
+      detail={memberNames[item.directorId]}
+      fact={getFact?.(item)}
       isFirst={index === 0}
       isLast={index === caseRows.length - 1}
       onPress={() => openCase(item.id, tab)}

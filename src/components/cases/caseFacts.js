@@ -1,13 +1,11 @@
-import { formatAge, getAge } from "../../../domain/age";
+import { describeAge } from "../../../domain/age";
 import { formatShortCalendarDate, isCalendarDate } from "../../../domain/calendarDate";
 import { formatShortZonedDateTime } from "../../../domain/zonedTime";
 
-const formatDeath = ({ dob, dod }) => {
-  const text = `Died ${formatShortCalendarDate(dod)}`;
-  const age = getAge(dob, dod);
-  if (!age) return text;
-  return `${text}, aged ${age.unit === "year" ? age.count : formatAge(dob, dod).toLowerCase()}`;
-};
+const formatDeath = ({ dob, dod }) =>
+  [`Died ${formatShortCalendarDate(dod)}`, describeAge(dob, dod)?.toLowerCase()]
+    .filter(Boolean)
+    .join(", ");
 
 export const formatCaseDates = (caseRow, caseTypes) => {
   if (caseRow.dod) return formatDeath(caseRow);

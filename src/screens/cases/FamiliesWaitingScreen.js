@@ -1,5 +1,4 @@
 import TodayCaseList from "../../components/cases/TodayCaseList";
-import { useMemberNames } from "../../hooks/useMembers";
 import { useCasesAwaitingReply } from "../../hooks/useToday";
 
 const EMPTY_STATE = {
@@ -8,17 +7,13 @@ const EMPTY_STATE = {
   message: "A case appears here when its family writes, until someone replies.",
 };
 
-const FamiliesWaitingScreen = () => {
-  const memberNames = useMemberNames();
-  return (
-    <TodayCaseList
-      title="Families awaiting a reply"
-      caseRows={useCasesAwaitingReply()}
-      tab="family"
-      getDetail={({ directorId }) => memberNames[directorId]}
-      emptyState={EMPTY_STATE}
-    />
-  );
-};
+const FamiliesWaitingScreen = () => (
+  <TodayCaseList
+    title="Families awaiting a reply"
+    caseRows={useCasesAwaitingReply()}
+    tab="family"
+    emptyState={EMPTY_STATE}
+  />
+);
 
 export default FamiliesWaitingScreen;

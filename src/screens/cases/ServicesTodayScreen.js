@@ -19,7 +19,7 @@ const ServicesTodayScreen = () => {
       title="Services today"
       caseRows={useCasesWithServiceToday()}
       tab="service"
-      getDetail={formatService}
+      getFact={formatService}
       emptyState={EMPTY_STATE}
     />
   );

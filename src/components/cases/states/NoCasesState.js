@@ -8,7 +8,7 @@ const NoCasesContent = ({ isSynced }) => {
   if (isSynced) {
     return (
       <EmptyState
-        title="No cases yet — create your first case"
+        title={"No cases yet —\ncreate your first case"}
         message="A last name is enough to begin, with or without a connection."
       />
     );
