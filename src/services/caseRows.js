@@ -1,4 +1,5 @@
 import { isCaseClosed } from "../../domain/caseStatus.js";
+import { countNotesByOthers } from "../../domain/note.js";
 
 /** A list of case rows is read again when one of these collections changes. */
 export const CASE_ROW_COLLECTIONS = ["cases", "pins", "readMarkers", "tags"];
@@ -20,10 +21,7 @@ const SELECT_CASE_ROWS = `
 
 const countUnreadNotes = (caseSummary, userId, readNoteCount) => {
   if (isCaseClosed(caseSummary)) return 0;
-  const noteCount = Object.entries(caseSummary.noteCountByAuthor ?? {})
-    .filter(([authorId]) => authorId !== userId)
-    .reduce((total, [, count]) => total + count, 0);
-  return Math.max(0, noteCount - readNoteCount);
+  return Math.max(0, countNotesByOthers(caseSummary, userId) - readNoteCount);
 };
 
 /**
