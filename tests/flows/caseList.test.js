@@ -100,11 +100,11 @@ describe("pins", () => {
 
   test("a pin made offline reaches the server", async () => {
     const { phone, director, cases } = await launchWithCases();
-    phone.goOffline();
+    await phone.goOffline();
     await runCaseAction("Walter Greene", "Pin case");
     await screen.findByText("Pinned");
 
-    phone.goOnline();
+    await phone.goOnline();
 
     const path = getPersonalPath("pins", director.id, cases[0].id);
     await waitFor(async () =>
@@ -177,7 +177,7 @@ describe("a long list", () => {
     await searchCaseList("kowalski");
     await findCaseRow(`${cases.at(-1).firstName} Kowalski`);
 
-    phone.goOffline();
+    await phone.goOffline();
     await phone.relaunch();
 
     await findCaseRow("Alice Ashford");

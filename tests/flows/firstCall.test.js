@@ -14,7 +14,7 @@ const startFirstCallOffline = async () => {
   const { orgId, director } = await createTeam();
   const phone = await launchSignedIn(director);
   await screen.findByText(/^No cases yet/);
-  phone.goOffline();
+  await phone.goOffline();
   await fillNewCaseForm("Cremation", { "Last name": "O’Neill" });
   await pressButton("First call and care alerts");
   return { orgId, phone };
@@ -36,7 +36,7 @@ test("a first call saved offline reaches the server with its family caller", asy
   await submitCaseForm();
   await waitForCaseDetail();
 
-  phone.goOnline();
+  await phone.goOnline();
 
   const { path } = await waitForServerCase(orgId);
   expect(await readServerDocument(`${path}/intake/main`)).toMatchObject({
@@ -65,7 +65,7 @@ test("a caller who is not family is not saved as a contact", async () => {
   await submitCaseForm();
   await waitForCaseDetail();
 
-  phone.goOnline();
+  await phone.goOnline();
 
   const { path } = await waitForServerCase(orgId);
   expect(await listServerDocuments(`${path}/family`)).toEqual([]);

@@ -31,7 +31,7 @@ const findSyncedRow = (name, status) =>
 
 test("a case created offline waits as a draft, then syncs and becomes active", async () => {
   const { phone } = await launchEmpty();
-  phone.goOffline();
+  await phone.goOffline();
 
   await fillNewCaseForm("Burial", {
     "First name": "Ruth",
@@ -40,7 +40,7 @@ test("a case created offline waits as a draft, then syncs and becomes active", a
   });
   await saveAndReturnToList();
   await findCaseRow("Ruth Takahashi, Draft, Waiting to sync");
-  phone.goOnline();
+  await phone.goOnline();
 
   expect(await findSyncedRow("Ruth Takahashi", "Active")).toBeOnTheScreen();
 });
