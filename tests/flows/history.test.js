@@ -72,11 +72,11 @@ test("a deleted task is named", async () => {
 
 test("History opened offline loads when the connection returns", async () => {
   const phone = await launchOnOverview(team.director);
-  phone.goOffline();
+  await phone.goOffline();
   await openHistory();
   await screen.findByText("History needs a connection");
 
-  phone.goOnline();
+  await phone.goOnline();
 
   expect(await screen.findByText("Place of death: Mercy Hospice")).toBeOnTheScreen();
 });

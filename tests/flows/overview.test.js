@@ -83,7 +83,7 @@ test("recording a pacemaker as removed clears its alert, offline", async () => {
   const { phone } = await launchWithRecord("intake", { pacemaker: "yes" });
   await screen.findByText("Remove before cremation");
   await screen.findByText("Vitals worksheet");
-  phone.goOffline();
+  await phone.goOffline();
 
   await pressButton("Edit alert: Pacemaker");
   await pressButton("Pacemaker or implant");

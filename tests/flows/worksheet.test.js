@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 test("the worksheet is shared offline as a PDF, masked and with a signature line", async () => {
   const { jobs } = phone.adapters.printer;
-  phone.goOffline();
+  await phone.goOffline();
 
   await pressButton(/^Vitals worksheet/);
 
