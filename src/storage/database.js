@@ -1,6 +1,11 @@
 import { Mutex } from "async-mutex";
 import mitt from "mitt";
 
+const DISK_FULL_MESSAGE = "The phone’s storage is full. Free some space, then save again.";
+
+// SQLite's text for SQLITE_FULL. expo-sqlite gives all its errors one code.
+const isDiskFull = (error) => /database or disk is full/.test(error.message);
+
 const migrate = async (connection, migrations) => {
   const [{ user_version: version }] = await connection.all("PRAGMA user_version");
   if (version > migrations.length) {
@@ -55,6 +60,7 @@ export const createDatabase = async (connection, migrations) => {
         return value;
       } catch (error) {
         await rollBack(connection);
+        if (isDiskFull(error)) error.userMessage = DISK_FULL_MESSAGE;
         throw error;
       }
     });
