@@ -2,7 +2,6 @@
 // each `{ method, args }` from deviceProcess.js with `{ result }` or `{ error }`.
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { setLogLevel } from "firebase/firestore";
 
 import { createFakeAdapters } from "../../../dev/fakes/index.js";
 import { createNodeDatabase } from "../../../dev/fakes/nodeDatabase.js";
@@ -13,6 +12,7 @@ import { appendToNote } from "../../../src/services/notes.js";
 import { listQueuedChanges, resolveConflict } from "../../../src/services/queuedChanges.js";
 import { queryDocuments, readDocument } from "../../../src/storage/documents.js";
 import { readMarker } from "../../../src/storage/syncMarkers.js";
+import "../../support/jest/silenceFirestore.js";
 import { createSession, startSession, waitUntilLive } from "../../support/session.js";
 
 let adapters, session, user, orgId;
@@ -83,7 +83,6 @@ const methods = {
     ),
 };
 
-setLogLevel("silent");
 process.on("disconnect", () => process.exit());
 process.on("message", async ({ method, args }) => {
   try {
