@@ -9,8 +9,7 @@ export default async ({ page, capture, signIn, setOffline }) => {
     await capture(name);
   };
 
-  await signIn("dana");
-  await page.getByText("Alder Creek Funeral Home").click();
+  await signIn();
   await captureWithText("Pinned", "case-list");
   await pressButton("Show as cards");
   await captureWithText("Pacemaker", "case-list-cards");
