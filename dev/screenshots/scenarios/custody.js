@@ -56,9 +56,6 @@ const captureTracking = async ({ capture }, { press, scan, fill, waitForText }) 
   await press(/Margaret O’Neill/);
   await waitForText("Identity verified");
   await capture("custody-tracking");
-  await press("Print");
-  await capture("custody-print");
-  await press(/^Close$/);
 
   await press("Verify identity");
   await capture("custody-verify");
@@ -70,6 +67,9 @@ const captureTracking = async ({ capture }, { press, scan, fill, waitForText }) 
   await waitForText(/^Match$/);
   await capture("custody-verify-match");
   await press("Done");
+  await press("Print");
+  await capture("custody-print");
+  await press(/^Close$/);
 
   await press(/Transfer van to Cooler A/);
   await capture("custody-entry");
@@ -106,7 +106,10 @@ const captureCremation = async ({ capture }, { press, scan, waitForText }) => {
   await press("Back");
 };
 
-const captureConflict = async ({ capture, setOffline, admin }, { press, scan, waitForText }) => {
+const captureConflict = async (
+  { page, capture, setOffline, admin },
+  { press, scan, waitForText },
+) => {
   await setOffline(true);
   await scan("FH-00130");
   await waitForText("This tag is not assigned");
@@ -123,7 +126,11 @@ const captureConflict = async ({ capture, setOffline, admin }, { press, scan, wa
     .set({ ...otherTag.data(), code: "FH-00130" });
   await setOffline(false);
   await waitForText("was assigned twice");
+  await page.getByText("Tag FH-00130 assigned").waitFor({ state: "hidden" });
   await capture("custody-conflict");
+  await press("Discard");
+  await capture("custody-conflict-discard");
+  await press("Cancel");
   await press("Use a new tag");
   await press("Generate a code");
   await capture("custody-conflict-new-tag");

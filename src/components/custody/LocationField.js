@@ -61,39 +61,47 @@ const LocationField = ({ label, locations, value, error, edgeInset = spacing.lg,
     onChange(text);
   };
 
-  if (!isListShown && !isTyped) {
+  const showChips = () => {
+    setIsListShown(false);
+    setIsOtherChosen(false);
+    onChange("");
+  };
+
+  // One control at a time, so that a sheet's footer still fits above the keyboard.
+  if (isTyped) {
     return (
-      <LocationChips
-        label={label}
-        locations={locations}
+      <TextField
+        label="Other location"
         value={value}
         error={error}
-        edgeInset={edgeInset}
-        onChange={onChange}
-        onShowAll={() => setIsListShown(true)}
+        autoCapitalize="words"
+        returnKeyType="done"
+        trailingAction={{ icon: "close", label: "Choose a listed location", onPress: showChips }}
+        onChangeText={typeLocation}
+      />
+    );
+  }
+  if (isListShown) {
+    return (
+      <PickerField
+        label={label}
+        options={toOptions([...locations, OTHER])}
+        value={value || null}
+        error={error}
+        onChange={pickOption}
       />
     );
   }
   return (
-    <View style={styles.list}>
-      <PickerField
-        label={label}
-        options={toOptions([...locations, OTHER])}
-        value={isTyped ? OTHER : value || null}
-        error={isTyped ? undefined : error}
-        onChange={pickOption}
-      />
-      {isTyped && (
-        <TextField
-          label="Other location"
-          value={value}
-          error={error}
-          autoCapitalize="words"
-          returnKeyType="done"
-          onChangeText={typeLocation}
-        />
-      )}
-    </View>
+    <LocationChips
+      label={label}
+      locations={locations}
+      value={value}
+      error={error}
+      edgeInset={edgeInset}
+      onChange={onChange}
+      onShowAll={() => setIsListShown(true)}
+    />
   );
 };
 
@@ -102,7 +110,6 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   more: { marginRight: -spacing.md },
   chips: { gap: spacing.sm },
-  list: { gap: spacing.md },
 });
 
 export default LocationField;
