@@ -48,7 +48,7 @@ test("the scan result shows the care alerts", async () => {
 test("a check-in at a crematory goes through the checklist, offline too", async () => {
   const { margaret, phone } = await launchWithCremationCase("yes");
   await openScanWithTags();
-  phone.goOffline();
+  await phone.goOffline();
   await scanTag(phone, margaret.code);
 
   await pressButton("Crematory", "radio");
@@ -58,7 +58,7 @@ test("a check-in at a crematory goes through the checklist, offline too", async 
   await confirmDocuments();
   await submitChecklist();
   await screen.findByText("Sent to cremation");
-  phone.goOnline();
+  await phone.goOnline();
 
   await waitForTag(margaret, { status: "sentToCremation", isInCare: true });
   await waitFor(async () =>

@@ -123,7 +123,7 @@ describe("Scan", () => {
     const team = await createTeam();
     const phone = await launchSignedIn(team.staff);
     await screen.findByText(/^No cases yet/);
-    phone.goOffline();
+    await phone.goOffline();
 
     await fillNewCaseForm("Burial", {
       "Last name": "Takahashi",
@@ -137,7 +137,7 @@ describe("Scan", () => {
     await assignScannedTag("Takahashi");
     await scanTag(phone, "FH-7");
     await checkInAt("Removal vehicle");
-    phone.goOnline();
+    await phone.goOnline();
 
     await waitFor(async () =>
       expect(await readServerDocument(getTagPath(team.orgId, "FH-7"))).toMatchObject({
@@ -158,7 +158,7 @@ describe("Scan", () => {
     });
     const phone = await launchSignedIn(team.staff);
     await findCaseRow("Walter Greene");
-    phone.goOffline();
+    await phone.goOffline();
     await selectTab("Scan");
     await scanTag(phone, margaret.code);
     await assignScannedTag("Walter Greene");
@@ -166,7 +166,7 @@ describe("Scan", () => {
     await checkInAt("Cooler");
     await team.director.apply(margaret.createAssignment());
 
-    phone.goOnline();
+    await phone.goOnline();
     await screen.findByText(`Tag ${margaret.code} was assigned twice`);
     await screen.findByText("Margaret O’Neill");
     await screen.findAllByText("Walter Greene");
@@ -184,7 +184,7 @@ describe("Tracking", () => {
     const { phone } = await launchWithTaggedCase();
     await openTracking();
     await screen.findByText("Tagged at Removal vehicle");
-    phone.goOffline();
+    await phone.goOffline();
 
     await pressButton("Add to tracking");
     await pressButton("Tag the decedent or an item");
