@@ -38,7 +38,12 @@ export const COLLECTIONS = {
     backfillLimit: 200,
     sortField: "createdAt",
   },
-  pins: { isPersonal: true, backfillLimit: Infinity, sortField: "pinnedAt" },
+  pins: {
+    isPersonal: true,
+    openFilter: { field: "isDeleted", values: [false] },
+    backfillLimit: Infinity,
+    sortField: "pinnedAt",
+  },
   readMarkers: { isPersonal: true, backfillLimit: Infinity },
   preferences: { isPersonal: true, backfillLimit: Infinity },
   vitals: { isNested: true, isCaseDetail: true },

@@ -83,23 +83,23 @@ test("after a relaunch the conflict is reachable from the case", async () => {
 });
 
 test("edits to different fields on two phones are both kept", async () => {
-  phone.goOffline();
+  await phone.goOffline();
   await saveVitals({ "Cause of death": "Heart failure" });
   await editAsCoworker({ placeOfDeath: "Mercy General" }, { placeOfDeath: "Home" });
 
-  phone.goOnline();
+  await phone.goOnline();
 
   await waitForServerVitals({ causeOfDeath: "Heart failure", placeOfDeath: "Mercy General" });
 });
 
 test("three offline saves of one field end on the last, without a conflict", async () => {
-  phone.goOffline();
+  await phone.goOffline();
   for (const place of ["Hospice", "Hospital", "Hospice"]) {
     await saveVitals({ "Place of death": place });
     await screen.findByText(place);
   }
 
-  phone.goOnline();
+  await phone.goOnline();
   await waitUntilSynced();
 
   await waitForServerVitals({ placeOfDeath: "Hospice", version: 4 });
@@ -117,7 +117,7 @@ test("a save whose response is lost applies once, without a conflict", async () 
 });
 
 test("an edit that waits while its case is closed stays on the phone with the reason", async () => {
-  phone.goOffline();
+  await phone.goOffline();
   await saveVitals({ "Cause of death": "Heart failure" });
   await team.director.apply({
     mutationType: "updateCase",
@@ -126,7 +126,7 @@ test("an edit that waits while its case is closed stays on the phone with the re
     baseValues: { status: "active" },
   });
 
-  phone.goOnline();
+  await phone.goOnline();
   await pressButton("Review Vitals");
 
   expect(await screen.findByText("Heart failure")).toBeOnTheScreen();

@@ -103,7 +103,7 @@ test("a coworker's edit fills the untouched field and spares the one being typed
 test("a change refused for another phone's date can be corrected and sent", async () => {
   const { staff, caseId, phone } = await launchOnCase();
   await openVitalsForm();
-  phone.goOffline();
+  await phone.goOffline();
   await typeText("Date of birth", "June 1, 2024");
   await submitRecordForm();
   await staff.apply({
@@ -112,7 +112,7 @@ test("a change refused for another phone's date can be corrected and sent", asyn
     changedFields: { dod: "2024-01-01" },
     baseValues: { dod: "2025-01-08" },
   });
-  phone.goOnline();
+  await phone.goOnline();
 
   await pressButton("Review Vitals");
   await pressButton("Correct and send");

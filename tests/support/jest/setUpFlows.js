@@ -1,12 +1,6 @@
 import { configure } from "@testing-library/react-native";
-import NodeXMLHttpRequest from "xhr2";
 
-// Firestore sends "" as the body of a GET. A phone ignores it, and xhr2 warns.
-class XMLHttpRequest extends NodeXMLHttpRequest {
-  send(body) {
-    super.send(body || undefined);
-  }
-}
+import XMLHttpRequest from "../StreamingXMLHttpRequest";
 
 // The preset replaces the network with stubs, and flows talk to the emulators.
 Object.assign(globalThis, globalThis.nodeRuntime.networkGlobals, { XMLHttpRequest });
