@@ -1,9 +1,10 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { getMemberPath, getUserPath } from "../../domain/paths.js";
 
 const INITIAL_USER_FIELDS = { orgIds: [], twoFactorEnabled: false, twoFactorVersion: 0 };
 
 function getMemberReference(firestore, orgId, userId) {
-  return firestore.doc(`organisations/${orgId}/members/${userId}`);
+  return firestore.doc(getMemberPath(orgId, userId));
 }
 
 /** An unchanged member keeps its `version` and `updatedAt`, so no phone downloads it again. */
@@ -32,7 +33,7 @@ export async function saveAccount({ auth, firestore }, { id, email, password, di
     (await findAccount(auth, email)) ?? (await auth.createUser({ uid: id, email, password }));
   await auth.updateUser(account.uid, { displayName });
 
-  const reference = firestore.doc(`users/${account.uid}`);
+  const reference = firestore.doc(getUserPath(account.uid));
   await firestore.runTransaction(async (transaction) => {
     const user = { ...INITIAL_USER_FIELDS, ...(await transaction.get(reference)).data() };
     // A name and a role belong to the user, so every staff directory that lists them follows.
@@ -44,7 +45,7 @@ export async function saveAccount({ auth, firestore }, { id, email, password, di
     transaction.set(reference, { ...user, email, displayName, role });
     members.forEach((member, index) => {
       const orgId = user.orgIds[index];
-      writeMember(transaction, member, { orgId, displayName, role, isActive: true });
+      writeMember(transaction, member, { orgId, displayName, email, role, isActive: true });
     });
   });
   return account.uid;
@@ -53,12 +54,12 @@ export async function saveAccount({ auth, firestore }, { id, email, password, di
 export async function saveMembership({ firestore }, { orgId, userId }) {
   await firestore.runTransaction(async (transaction) => {
     const [user, member] = await transaction.getAll(
-      firestore.doc(`users/${userId}`),
+      firestore.doc(getUserPath(userId)),
       getMemberReference(firestore, orgId, userId),
     );
-    const { displayName, role } = user.data();
+    const { displayName, email, role } = user.data();
     transaction.update(user.ref, { orgIds: FieldValue.arrayUnion(orgId) });
-    writeMember(transaction, member, { orgId, displayName, role, isActive: true });
+    writeMember(transaction, member, { orgId, displayName, email, role, isActive: true });
   });
 }
 
@@ -66,7 +67,7 @@ export async function saveMembership({ firestore }, { orgId, userId }) {
 export async function removeMembership({ firestore }, { orgId, userId }) {
   await firestore.runTransaction(async (transaction) => {
     const [user, member] = await transaction.getAll(
-      firestore.doc(`users/${userId}`),
+      firestore.doc(getUserPath(userId)),
       getMemberReference(firestore, orgId, userId),
     );
     if (user.exists) transaction.update(user.ref, { orgIds: FieldValue.arrayRemove(orgId) });

@@ -37,6 +37,7 @@ test("a provisioned user is an active member that phones can sync", async () => 
   expect(await readMember(organisation, user)).toEqual({
     orgId: organisation.id,
     displayName: "Tom Becker",
+    email: user.email,
     role: "staff",
     isActive: true,
     version: 1,
