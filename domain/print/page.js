@@ -1,9 +1,11 @@
 import { formatZonedDateTime } from "../zonedTime.js";
 import { html, trustMarkup } from "./html.js";
 
+export const PAGE_MARGIN_INCHES = 0.6;
+
 // Printed pages use system fonts, because the print engine cannot load the app's bundled ones.
 const BASE_STYLES = `
-  @page { size: letter; margin: 0.6in; }
+  @page { size: letter; margin: ${PAGE_MARGIN_INCHES}in; }
   * { box-sizing: border-box; }
   body {
     margin: 0;

@@ -31,6 +31,17 @@ test("reports a print job that fails", async () => {
   await expect(createPrinter().printHtml(HTML)).rejects.toThrow("Printing job");
 });
 
+test("prints and shares with margins of 0.6 inches", async () => {
+  const margin = expect.closeTo(43.2);
+  const margins = { top: margin, right: margin, bottom: margin, left: margin };
+
+  await createPrinter().printHtml(HTML);
+  await createPrinter().sharePdf({ html: HTML, fileName: "record" });
+
+  expect(printAsync).toHaveBeenCalledWith({ html: HTML, margins });
+  expect(printToFileAsync).toHaveBeenCalledWith({ html: HTML, margins });
+});
+
 test("shares the rendered file", async () => {
   let sharedText;
   shareAsync.mockImplementation(async (uri) => {
