@@ -1,4 +1,4 @@
-import { keepPreviousData } from "@tanstack/react-query";
+import { dequal } from "dequal";
 
 import { getCasePath, getCaseRecordPath, parsePath } from "../../domain/paths";
 import { listCaseDocuments, readDocument } from "../storage/documents";
@@ -26,6 +26,9 @@ export const useCaseDocuments = (caseId, collection, limit) =>
     queryKey: ["caseDocuments", caseId, collection, limit],
     read: ({ database }) => listCaseDocuments(database, caseId, collection, limit),
     watches: { collections: [collection], caseId },
-    // Raising `limit` keeps the rows on screen.
-    placeholderData: keepPreviousData,
+    // Raising `limit` keeps the rows on screen. Another case's rows are never a placeholder.
+    placeholderData: (previousDocuments, previousQuery) =>
+      dequal(previousQuery?.meta.watches, { collections: [collection], caseId })
+        ? previousDocuments
+        : undefined,
   }).data;
