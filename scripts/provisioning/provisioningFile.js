@@ -1,8 +1,19 @@
 import { z } from "zod";
+import { MAX_TEXT_LENGTH } from "../../domain/limits.js";
+import { ROLE_LABELS } from "../../domain/roles.js";
 
 const MIN_PASSWORD_LENGTH = 8;
+const MAX_DUE_DAY_COUNT = 3650;
 
-const text = z.string().trim().min(1, "must not be blank");
+// A longer name or location would be refused in a mention or a check-in.
+const text = z
+  .string()
+  .trim()
+  .min(1, "must not be blank")
+  .refine(
+    (value) => value.length <= MAX_TEXT_LENGTH,
+    `must have at most ${MAX_TEXT_LENGTH} characters`,
+  );
 // Ids become document ids, and `{userId}_{orgId}` joins them with an underscore.
 const id = z.string().regex(/^[A-Za-z0-9-]{1,64}$/, "must be 1 to 64 letters, digits or hyphens");
 
@@ -42,7 +53,7 @@ const taskTemplateSchema = z.strictObject({
   id,
   caseTypeIds: createUniqueArray(id).min(1, "must name at least one case type"),
   title: text,
-  dueDaysAfterDeath: z.int().min(0).nullable().default(null),
+  dueDaysAfterDeath: z.int().min(0).max(MAX_DUE_DAY_COUNT).nullable().default(null),
 });
 
 const organisationSchema = z
@@ -79,7 +90,7 @@ const userSchema = z.strictObject({
   id: id.optional(),
   email: z.string().trim().toLowerCase().pipe(z.email("must be an email address")),
   displayName: text,
-  role: z.enum(["director", "staff", "admin"]),
+  role: z.enum(Object.keys(ROLE_LABELS)),
   password: z
     .string()
     .min(MIN_PASSWORD_LENGTH, `must have at least ${MIN_PASSWORD_LENGTH} characters`)

@@ -53,6 +53,20 @@ test.each([
     { organisation: { caseTypes: [{ id: "burial", name: "Burial" }] } },
     'organisation.taskTemplates[0].caseTypeIds[1]: "cremation" is not in caseTypes',
   ],
+  [
+    { organisation: { locations: ["Crematory", "a".repeat(201)] } },
+    "organisation.locations[1]: must have at most 200 characters",
+  ],
+  [
+    {
+      organisation: {
+        taskTemplates: [
+          { id: "a", caseTypeIds: ["burial"], title: "File", dueDaysAfterDeath: 3651 },
+        ],
+      },
+    },
+    "organisation.taskTemplates[0].dueDaysAfterDeath: Too big",
+  ],
   [{ user: { role: "owner" } }, "users[1].role: Invalid option"],
   [{ user: { email: "tom" } }, "users[1].email: must be an email address"],
   [

@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { getUserPath } from "../../domain/paths.js";
 import { findAccount } from "./saveUser.js";
 
 /** Switches two-factor off for the user with `email`, and signs them out on every device. */
@@ -10,7 +11,7 @@ export async function resetEnrolment({ auth, firestore }, email) {
   // An ID token outlives revocation by up to an hour. The new twoFactorVersion refuses it at once.
   await firestore
     .batch()
-    .update(firestore.doc(`users/${account.uid}`), {
+    .update(firestore.doc(getUserPath(account.uid)), {
       twoFactorEnabled: false,
       twoFactorVersion: FieldValue.increment(1),
     })
