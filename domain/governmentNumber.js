@@ -58,3 +58,10 @@ export const maskNumber = (text) => {
   const splitIndex = text.length - visibleCount;
   return text.slice(0, splitIndex).replace(/[^\s-]/g, "•") + text.slice(splitIndex);
 };
+
+// Nine digits, bare or grouped as an SSN or a SIN.
+const NUMBER_IN_TEXT = /\b\d{3}([ -]?)(?:\d{2}\1\d{4}|\d{3}\1\d{3})\b/g;
+
+/** Hides every digit of what looks like an SSN or a SIN in free text. */
+export const maskNumbersInText = (text) =>
+  text.replace(NUMBER_IN_TEXT, (number) => number.replace(/\d/g, "•"));
