@@ -23,6 +23,9 @@ const getPath = ({ caseId, documentId }) => getNotePath(caseId, documentId);
 
 const getText = ({ changedFields }) => changedFields.body;
 
+// New text waits behind a refused "Stop sharing", so that the family never sees it.
+const getSharingKeys = (mutation) => [`${getPath(mutation)}#isSharedWithFamily`];
+
 /** Parses `body` and `mentions` as new text, and the other changed fields with `schema`. */
 const parseNewText = async (store, mutation, context, schema) => {
   const { body = null, mentions = [], ...otherFields } = mutation.changedFields;
@@ -100,6 +103,7 @@ const editNote = {
   title: "Note edited",
   record: noteRecord,
   getPath,
+  getRequiredKeys: getSharingKeys,
   validate: async (store, mutation, context) => {
     const note = await readOwnNote(store, mutation);
     const changedFields = validateRecordEdit(noteRecord, note, mutation, context);
@@ -124,6 +128,7 @@ const appendToNote = {
   allowsClosedCase: true,
   getPath,
   getText,
+  getRequiredKeys: getSharingKeys,
   validate: async (store, mutation, context) => {
     const note = await readOwnNote(store, mutation);
     const addition = await parseNewText(store, mutation, context, appendSchema);
