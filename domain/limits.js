@@ -10,6 +10,9 @@ export const MAX_ID_NUMBER_LENGTH = 30;
 // The capacity of the largest QR code.
 export const MAX_TAG_CODE_LENGTH = 7_089;
 
+// Firestore timestamps end with the year 9999.
+export const MAX_INSTANT_MS = Date.UTC(9999, 0, 1);
+
 export const formatCount = (count) => count.toLocaleString("en-US");
 
 /** Returns the message for a `text` longer than `maxLength`, or null. */

@@ -1,12 +1,11 @@
 import { z } from "zod";
+import { MAX_INSTANT_MS } from "../limits.js";
 
 export const MUTATION_SCHEMA_VERSION = 1;
 export const MAX_BATCH_MUTATION_COUNT = 200;
 /** Both lengths are those of the JSON text, in UTF-16 code units. */
 export const MAX_BATCH_LENGTH = 1_000_000;
 export const MAX_MUTATION_LENGTH = 200_000;
-
-const MAX_INSTANT_MS = Date.UTC(9999, 0, 1);
 
 export const idSchema = z.string().regex(/^(?!__)[A-Za-z0-9_-]{1,256}$/);
 

@@ -28,6 +28,7 @@ import { formatCalendarDate, parseCalendarDate } from "../calendarDate.js";
 import {
   getLengthError,
   MAX_EMAIL_LENGTH,
+  MAX_INSTANT_MS,
   MAX_MULTILINE_LENGTH,
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
@@ -40,8 +41,7 @@ import { formatZonedDateTime, getZonedDate, getZonedTime, toInstant } from "../z
 import { isBlank, isUnknown, toTransform } from "./fieldSchema.js";
 
 const OPTION_ERROR = "Choose from the list";
-// Firestore timestamps end with the year 9999.
-const MAX_INSTANT_MS = Date.UTC(9999, 11, 31);
+const INSTANT_RANGE_ERROR = "Check the year";
 
 const createTextSchema = (maxLength) =>
   z
@@ -163,17 +163,15 @@ export const createDateTimeField = (declaration) => ({
   emptyValue: null,
   createSchema: (context) =>
     z
-      .union([
-        z.int().min(0).max(MAX_INSTANT_MS),
-        z.strictObject({ date: z.string(), time: z.string() }),
-      ])
+      .union([z.int(), z.strictObject({ date: z.string(), time: z.string() })])
       .transform(
         toTransform((value) =>
           typeof value === "number"
             ? createSuccess(value)
             : parseDateTime(value, declaration, context),
         ),
-      ),
+      )
+      .pipe(z.number().min(0, INSTANT_RANGE_ERROR).max(MAX_INSTANT_MS, INSTANT_RANGE_ERROR)),
   format: (instant, { organisation }) => formatZonedDateTime(instant, organisation.timeZone),
   toInput: (instant, { organisation }) =>
     isBlank(instant)
