@@ -1,9 +1,12 @@
 import { dequal } from "dequal";
 
-const isBlank = (value) => value == null || value === false || value.length === 0;
+import { isBlank } from "../records/fieldSchema.js";
+
+// A switch that is off equals one that was never set.
+const isUnset = (value) => value === false || isBlank(value);
 
 export const areValuesEqual = (first, second) =>
-  (isBlank(first) && isBlank(second)) || dequal(first, second);
+  (isUnset(first) && isUnset(second)) || dequal(first, second);
 
 const pickValues = (source, fields) =>
   Object.fromEntries(fields.map((field) => [field, source[field] ?? null]));
@@ -26,13 +29,31 @@ const getLatestEdit = (document, fields) =>
     .filter(Boolean)
     .sort((first, second) => second.at - first.at)[0];
 
+const getAuthorValues = (document, { baseValues, changedFields }) => ({
+  ...document,
+  ...baseValues,
+  ...changedFields,
+});
+
+/** Both sides of the group `fields`, with who last edited it on the server, and when. */
+export const describeFieldConflict = (fields, document, mutation) => {
+  const latestEdit = getLatestEdit(document, fields);
+  return {
+    fields,
+    authorValues: pickValues(getAuthorValues(document, mutation), fields),
+    serverValues: pickValues(document, fields),
+    editedBy: latestEdit?.userId ?? null,
+    editedAt: latestEdit?.at ?? document.updatedAt,
+  };
+};
+
 /**
  * Lists the field groups that both the author and someone else changed, to different values.
  * Comparing values rather than versions is what lets one phone's consecutive edits follow each
  * other, and two people make the same change.
  */
 export const findFieldConflicts = (record, document, mutation) => {
-  const authorValues = { ...document, ...mutation.baseValues, ...mutation.changedFields };
+  const authorValues = getAuthorValues(document, mutation);
   return listChangedGroups(record, mutation.changedFields)
     .filter((fields) =>
       fields.some(
@@ -41,16 +62,7 @@ export const findFieldConflicts = (record, document, mutation) => {
           !areValuesEqual(document[field], authorValues[field]),
       ),
     )
-    .map((fields) => {
-      const latestEdit = getLatestEdit(document, fields);
-      return {
-        fields,
-        authorValues: pickValues(authorValues, fields),
-        serverValues: pickValues(document, fields),
-        editedBy: latestEdit?.userId ?? null,
-        editedAt: latestEdit?.at ?? document.updatedAt,
-      };
-    });
+    .map((fields) => describeFieldConflict(fields, document, mutation));
 };
 
 /**

@@ -17,6 +17,7 @@ import { taskHandlers } from "./handlers/tasks.js";
  * - `isPersonal`: the phone writes the document itself, and only `apply` runs.
  * - `isCaseOptional`: `caseId` may be null. `allowsClosedCase`: accepted on a closed case.
  * - `getLockKeys(mutation)`: further resources; mutations that share one share a transaction.
+ *   Like `getPath` it gets unvalidated `changedFields`, and a throw would fail the whole batch.
  * - `getProvidedKeys`, `getRequiredKeys`: further ordering; see dependencies.js.
  * - `validate(store, mutation, context)`: server only. Returns the normalised `changedFields`,
  *   or throws a MutationError.
@@ -36,5 +37,7 @@ const HANDLERS = new Map(
     ...personalHandlers,
   }),
 );
+
+export const MUTATION_TYPES = [...HANDLERS.keys()];
 
 export const getHandler = (mutation) => HANDLERS.get(mutation.mutationType);

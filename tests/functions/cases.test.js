@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getCasePath } from "../../domain/paths.js";
+import { getAdmin } from "../support/backend.js";
 import { createTeam, readServerDocument } from "../support/mutations.js";
 
 let team, lastName;
@@ -113,6 +114,26 @@ describe("a closed case", () => {
   });
 });
 
+test("a director directs the case that they create", async () => {
+  expect((await readCase(await createCase())).directorId).toBe(team.director.id);
+});
+
+test("a staff member names a new case's director in the same batch", async () => {
+  const caseId = randomUUID();
+
+  await team.staff.apply(
+    { mutationType: "createCase", caseId, changedFields: { caseType: "burial", lastName } },
+    {
+      mutationType: "updateCase",
+      caseId,
+      changedFields: { directorId: team.director.id },
+      baseValues: { directorId: null },
+    },
+  );
+
+  expect((await readCase(caseId)).directorId).toBe(team.director.id);
+});
+
 test("a case's director must be a director of the organisation", async () => {
   const result = await team.director.send({
     mutationType: "updateCase",
@@ -138,6 +159,16 @@ describe("possible duplicates", () => {
     await createCase();
 
     const caseId = await createCase({ firstName: "Patrick" });
+
+    expect((await readCase(caseId)).possibleDuplicateIds).toBeUndefined();
+  });
+
+  test("a deleted case is not one", async () => {
+    await getAdmin()
+      .firestore.doc(getCasePath(await createCase()))
+      .update({ isDeleted: true });
+
+    const caseId = await createCase();
 
     expect((await readCase(caseId)).possibleDuplicateIds).toBeUndefined();
   });

@@ -94,6 +94,12 @@ test("a case without a director notifies its creator", async () => {
   expect(await listRecipientIds()).toEqual([staff.id]);
 });
 
+test("a message that ends in half an emoji is stored", async () => {
+  await postToWebhook(createInboundEvent(caseId, { body: "Thank you \ud83d" }));
+
+  expect(await listMessages()).toMatchObject([{ body: "Thank you \ufffd" }]);
+});
+
 test("a closed case still receives messages", async () => {
   await getAdmin().firestore.doc(`cases/${caseId}`).update({ status: "closed" });
 

@@ -22,7 +22,7 @@ export const flagPossibleDuplicates = async (store, { orgId, caseId }) => {
   const { possibleDuplicateIds = [], dismissedDuplicateIds = [] } = caseSummary;
   const knownIds = [caseId, ...possibleDuplicateIds, ...dismissedDuplicateIds];
   const candidates = await store.find("cases", { orgId, lastNameKey, status: OPEN_CASE_STATUSES });
-  for (const candidate of candidates) {
+  for (const candidate of candidates.filter(({ isDeleted }) => !isDeleted)) {
     if (knownIds.includes(candidate.id) || !couldBeSamePerson(caseSummary, candidate)) continue;
     await addDuplicate(store, caseId, candidate.id);
     await addDuplicate(store, candidate.id, caseId);
@@ -44,7 +44,8 @@ const dismissalSchema = z.strictObject({ otherCaseId: idSchema });
 export const dismissDuplicate = {
   title: "Possible duplicate dismissed",
   getPath: ({ caseId }) => getCasePath(caseId),
-  getLockKeys: ({ changedFields }) => [getCasePath(changedFields.otherCaseId)],
+  getLockKeys: ({ changedFields: { otherCaseId } }) =>
+    typeof otherCaseId === "string" ? [getCasePath(otherCaseId)] : [],
   validate: (store, { changedFields }) => parseOrReject(dismissalSchema, changedFields),
   apply: async (store, { caseId, changedFields: { otherCaseId } }) => {
     // Only a link that this case holds leads to the other case, so both are in one organisation.

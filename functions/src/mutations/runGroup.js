@@ -7,40 +7,30 @@ import { createMutationContext } from "../../../domain/mutations/context.js";
 import { getHandler } from "../../../domain/mutations/registry.js";
 import { getCasePath, parsePath } from "../../../domain/paths.js";
 import { runMutation } from "./runMutation.js";
+import {
+  areDependenciesApplied,
+  getOutcomePath,
+  readOutcome,
+  writeOutcome,
+} from "./storedOutcomes.js";
 import { createTransactionSource } from "./transactionSource.js";
 
-// The author's id is part of the key, so that nobody can read or occupy another user's result.
-const getResultPath = (author, mutationId) => `mutationResults/${author.id}_${mutationId}`;
-
-const listPreloadPaths = (author, mutation) => [
-  ...[mutation.id, ...mutation.dependsOn].map((id) => getResultPath(author, id)),
+const listPreloadPaths = (mutation) => [
+  ...[mutation.id, ...mutation.dependsOn].map((id) => getOutcomePath(mutation.authorId, id)),
   getHandler(mutation).getPath(mutation),
   ...(mutation.caseId ? [getCasePath(mutation.caseId)] : []),
 ];
 
-// Stored as JSON text, because a conflict repeats unvalidated values that Firestore may refuse.
-const readOutcome = async (store, author, mutationId) => {
-  const stored = await store.get(getResultPath(author, mutationId));
-  return stored && JSON.parse(stored.outcome);
-};
-
-const areDependenciesApplied = async (store, author, mutation) => {
-  const outcomes = await Promise.all(
-    mutation.dependsOn.map((id) => readOutcome(store, author, id)),
-  );
-  return outcomes.every((outcome) => outcome?.result.status === "applied");
-};
-
 const runMutationOnce = async (store, { author, organisations, receivedAt }, mutation) => {
-  const storedOutcome = await readOutcome(store, author, mutation.id);
+  const storedOutcome = await readOutcome(store, mutation);
   if (storedOutcome) return storedOutcome;
-  if (!(await areDependenciesApplied(store, author, mutation))) {
+  if (!(await areDependenciesApplied(store, mutation))) {
     return { result: { status: "held" }, paths: [] };
   }
   const organisation = organisations.get(mutation.orgId);
   const context = createMutationContext({ mutation, organisation, author, receivedAt });
   const outcome = await runMutation(store, mutation, context);
-  store.set(getResultPath(author, mutation.id), { outcome: JSON.stringify(outcome) });
+  writeOutcome(store, mutation, outcome);
   return outcome;
 };
 
@@ -54,7 +44,7 @@ const isSentToAuthor = (document, author) => {
 export const runGroup = (batch, mutations) => {
   const { firestore, author } = batch;
   return firestore.runTransaction(async (transaction) => {
-    const preloadPaths = mutations.flatMap((mutation) => listPreloadPaths(author, mutation));
+    const preloadPaths = mutations.flatMap(listPreloadPaths);
     const store = createBufferedStore(
       await createTransactionSource(firestore, transaction, preloadPaths),
     );

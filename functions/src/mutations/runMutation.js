@@ -16,7 +16,7 @@ const assertCaseIsWritable = async (store, handler, mutation) => {
   const casePath = getCasePath(mutation.caseId);
   if (handler.isCreation && handler.getPath(mutation) === casePath) return;
   const caseSummary = await store.get(casePath);
-  if (caseSummary?.orgId !== mutation.orgId) {
+  if (caseSummary?.orgId !== mutation.orgId || caseSummary.isDeleted) {
     throw createRejection("not-found", "This case does not exist in this organisation.");
   }
   if (isCaseClosed(caseSummary) && !handler.allowsClosedCase) throw createCaseClosedRejection();
@@ -50,7 +50,7 @@ const getFailureResult = (error, mutation) => {
 
 /**
  * Writes to `store` only if the mutation applies. Returns its `result` and the `paths` of the
- * documents that the author's phone should refresh.
+ * documents that the author's phone should refresh; for a refusal, the target comes first.
  */
 export const runMutation = async (store, mutation, context) => {
   const mutationStore = createBufferedStore(store);

@@ -9,13 +9,16 @@ import { getSignatureError } from "./signature.js";
 // Holds the longest message even when JSON escapes every character as \uXXXX.
 export const MAX_BODY_BYTES = 65_536;
 
+// Firestore refuses a lone surrogate, which would fail every redelivery.
+const textSchema = z.string().transform((text) => text.toWellFormed());
+
 const eventSchema = z.object({
   type: z.literal("message.received"),
   id: idSchema.max(64),
   version: z.int().positive(),
   caseId: idSchema,
-  senderName: z.string().trim().min(1).max(MAX_NAME_LENGTH),
-  body: messageBodySchema,
+  senderName: textSchema.pipe(z.string().trim().min(1).max(MAX_NAME_LENGTH)),
+  body: textSchema.pipe(messageBodySchema),
   sentAt: z.iso.datetime({ offset: true }).transform(Date.parse).pipe(z.number().min(0)),
 });
 
