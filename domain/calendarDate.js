@@ -1,4 +1,5 @@
 // A calendar date is a "YYYY-MM-DD" string. It has no time zone, and sorts as text.
+import { removeInvisibleCharacters } from "./invisibleCharacters.js";
 import { createFailure, createSuccess } from "./parseResult.js";
 
 const MONTH_NAMES = [
@@ -93,16 +94,19 @@ const buildNumericDate = (yearText, first, second, country) => {
 
 /** Returns `{ success: true, data: "YYYY-MM-DD" }` or `{ success: false, error }`. */
 export const parseCalendarDate = (text, { country } = {}) => {
-  const words = text
+  const words = removeInvisibleCharacters(text)
     .toLowerCase()
-    .replace(/(\d)(st|nd|rd|th)\b/g, "$1")
-    .replace(/[\s,./-]+/g, " ")
+    .replace(/(\d)(st|nd|rd|th)( of)?\b/g, "$1")
+    .replace(/[\s,./\-\u2010-\u2015]+/g, " ")
     .trim();
 
   const yearFirst = words.match(/^(\d{4}) (\d{1,2}) (\d{1,2})$/);
   if (yearFirst) return buildDate(yearFirst[1], Number(yearFirst[2]), Number(yearFirst[3]));
 
-  const monthFirst = words.match(/^([a-z]{3,}) (\d{1,2}) (\d{4}|\d{2})$/);
+  const spelledYearFirst = words.match(/^(\d{4}) ([a-z]{3,}) (\d{1,2})$/);
+  if (spelledYearFirst) return buildSpelledDate(...spelledYearFirst.slice(1));
+
+  const monthFirst = words.match(/^([a-z]{3,}) ?(\d{1,2}) (\d{4}|\d{2})$/);
   if (monthFirst) return buildSpelledDate(monthFirst[3], monthFirst[1], monthFirst[2]);
 
   const dayFirst = words.match(/^(\d{1,2}) ?([a-z]{3,}) ?(\d{4}|\d{2})$/);

@@ -1,9 +1,11 @@
+import { removeInvisibleCharacters } from "./invisibleCharacters.js";
 import { MAX_ID_NUMBER_LENGTH } from "./limits.js";
 import { createFailure, createSuccess } from "./parseResult.js";
 
 const VISIBLE_CHARACTER_COUNT = 4;
 
-const removeSeparators = (text) => text.replace(/[\s\-\u2010-\u2015]/g, "");
+const removeSeparators = (text) =>
+  removeInvisibleCharacters(text).replace(/[\s.\-\u2010-\u2015]/g, "");
 
 const isIssuedSsn = (digits) => /^(?!000|666|9)\d{3}(?!00)\d{2}(?!0000)\d{4}$/.test(digits);
 

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 
+import { removeInvisibleCharacters } from "./invisibleCharacters.js";
 import { createFailure, createSuccess } from "./parseResult.js";
 
 // The US and Canada share one numbering plan, so one default serves both.
@@ -7,13 +8,13 @@ const PARSE_OPTIONS = { defaultCountry: "US", extract: false };
 
 // Checked by length only: the bundled metadata would refuse area codes newer than the app.
 const readPhoneNumber = (text) => {
-  const number = parsePhoneNumberFromString(text.trim(), PARSE_OPTIONS);
+  // "poste" is French for "extension".
+  const plainText = removeInvisibleCharacters(text).replace(/poste/i, "ext.").trim();
+  const number = parsePhoneNumberFromString(plainText, PARSE_OPTIONS);
   if (!number?.isPossible()) return null;
   const lacksAreaCode = number.countryCallingCode === "1" && number.nationalNumber.length < 10;
   return lacksAreaCode ? null : number;
 };
-
-export const isValidPhone = (text) => readPhoneNumber(text) !== null;
 
 /** Returns "(416) 555-0134 ext. 12" or "+44 20 7946 0958"; unrecognised `text` as it is. */
 export const formatPhone = (text) => {
@@ -23,7 +24,7 @@ export const formatPhone = (text) => {
 };
 
 export const parsePhone = (text) =>
-  isValidPhone(text)
+  readPhoneNumber(text)
     ? createSuccess(formatPhone(text))
     : createFailure("Enter a phone number with its area code");
 

@@ -1,5 +1,7 @@
+import { removeInvisibleCharacters } from "./invisibleCharacters.js";
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['`´‘’ʻʼ]/g;
+const APOSTROPHES = /['`´‘’ʻʼ′]/g;
 const SEPARATORS = /[\s.,\-\u2010-\u2015]+/g;
 
 // Unicode decomposition leaves these letters whole.
@@ -8,7 +10,7 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(""
 
 /** Returns the string that search compares. Apply it to both the query and the stored text. */
 export const normalizeSearchText = (text) =>
-  (text ?? "")
+  removeInvisibleCharacters(text ?? "")
     .replace(APOSTROPHES, "")
     .normalize("NFKD")
     .toLowerCase()

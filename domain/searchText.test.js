@@ -4,6 +4,8 @@ test.each([
   ["O’Neill", "o'neill"],
   ["O’Neill", "oneill"],
   ["O'Neill", "O’NEILL"],
+  ["O′Neill", "oneill"],
+  ["Bé\u00adlanger", "belanger"],
   ["Bélanger", "belanger"],
   ["Be\u0301langer", "bélanger"],
   ["de la Cruz-Ng", "cruz"],

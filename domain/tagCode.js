@@ -1,3 +1,5 @@
+import { removeInvisibleCharacters } from "./invisibleCharacters.js";
+
 const URL_PATTERN = /^([a-z][a-z\d+.-]*:\/\/|[\w-]+(\.[\w-]+)+[/?])/i;
 const TYPOGRAPHIC_DASHES = /[\u2010-\u2015\u2212]/g;
 const CONTROL_PICTURES_OFFSET = 0x2400;
@@ -22,7 +24,7 @@ const isPaddedUpcA = (code) => /^0\d{12}$/.test(code) && hasEanCheckDigit(code);
  * contain "/" and be thousands of characters long, so it is not a valid document id.
  */
 export const normalizeTagCode = (text) => {
-  const code = Array.from(text.trim(), toStorableCharacter).join("");
+  const code = Array.from(removeInvisibleCharacters(text).trim(), toStorableCharacter).join("");
   if (URL_PATTERN.test(code)) return code;
   if (isPaddedUpcA(code)) return code.slice(1);
   return code.replace(TYPOGRAPHIC_DASHES, "-").toUpperCase();

@@ -32,3 +32,7 @@ test("a canonical code is unchanged by a second normalisation", () => {
     }),
   );
 });
+
+test("a pasted code with a zero-width space is the scanned tag", () => {
+  expect(normalizeTagCode("\u200bfh-00123")).toBe("FH-00123");
+});
