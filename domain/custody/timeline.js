@@ -78,11 +78,16 @@ const DESCRIBERS = {
   verification: describeVerification,
 };
 
+// A newer app version may have recorded a type that this version does not declare.
+const describeUndeclared = () => ({ icon: "tag-outline", title: "Custody entry" });
+
+const describeEvent = (event, from) => (DESCRIBERS[event.type] ?? describeUndeclared)(event, from);
+
 const describeVoid = (event, voidedEvent) => ({
   icon: "undo-variant",
   tone: "neutral",
   title: "Entry voided",
-  details: [voidedEvent && DESCRIBERS[voidedEvent.type](voidedEvent).title, event.reason],
+  details: [voidedEvent && describeEvent(voidedEvent).title, event.reason],
 });
 
 /** Where each effective movement started: the subject's location, or whoever held it. */
@@ -118,7 +123,7 @@ export const buildTimeline = (events) => {
     const isVoid = event.type === "void";
     const description = isVoid
       ? describeVoid(event, eventsById.get(event.voidedEventId))
-      : DESCRIBERS[event.type](event, from);
+      : describeEvent(event, from);
     return {
       tone: "primary",
       action: description.title,

@@ -52,3 +52,11 @@ test("an item's move is not an origin for the decedent", () => {
     listTitles([tagging, createEvent("ring", 2, "assignment", ringFields), coolerCheckIn]),
   ).toEqual(["Tagged at Hospice", "Ring tagged at Safe", "Hospice to Cooler"]);
 });
+
+test("an entry of a type that a newer version added is listed", () => {
+  const event = { id: "event1", type: "embalming", location: "Preparation room", at: 1 };
+
+  expect(buildTimeline([event])).toMatchObject([
+    { title: "Custody entry", to: "Preparation room" },
+  ]);
+});
