@@ -1,7 +1,8 @@
 import { countCalendarDays, isCalendarDate, splitCalendarDate } from "./calendarDate.js";
+import { formatQuantity } from "./quantity.js";
 
 /** Returns `{ count, unit }` in completed years, months or days; null without two ordered dates. */
-export const getAge = (dob, dod) => {
+const getAge = (dob, dod) => {
   if (!isCalendarDate(dob) || !isCalendarDate(dod) || dod < dob) return null;
   const birth = splitCalendarDate(dob);
   const death = splitCalendarDate(dod);
@@ -17,7 +18,7 @@ export const formatAge = (dob, dod) => {
   const age = getAge(dob, dod);
   if (!age) return null;
   if (age.count === 0) return "Under 1 day";
-  return `${age.count} ${age.unit}${age.count === 1 ? "" : "s"}`;
+  return formatQuantity(age.count, age.unit);
 };
 
 /** Returns "Aged 85", "Aged 1 month" or "Aged under 1 day"; null when the age is not known. */

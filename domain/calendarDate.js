@@ -1,4 +1,6 @@
 // A calendar date is a "YYYY-MM-DD" string. It has no time zone, and sorts as text.
+import { millisecondsInDay } from "date-fns/constants";
+
 import { removeInvisibleCharacters } from "./invisibleCharacters.js";
 import { createFailure, createSuccess } from "./parseResult.js";
 
@@ -17,7 +19,6 @@ const MONTH_NAMES = [
   "December",
 ];
 const MIN_YEAR = 1800;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const FORMAT_ERROR = "Enter a date such as March 12, 1941";
 
 const joinParts = (year, month, day) =>
@@ -51,10 +52,10 @@ export const getLocalDate = (epochMs) => {
 };
 
 export const addCalendarDays = (date, dayCount) =>
-  new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 
 export const countCalendarDays = (startDate, endDate) =>
-  (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 
 const buildDate = (yearText, month, day) => {
   if (yearText.length === 2) {

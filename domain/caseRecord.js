@@ -4,7 +4,7 @@ import { defineRecord } from "./records/defineRecord.js";
 import { createSelectField } from "./records/fields.js";
 import { vitalsRecord } from "./vitals.js";
 
-export const caseTypeField = createSelectField({
+const caseTypeField = createSelectField({
   name: "caseType",
   label: "Case type",
   icon: "folder-outline",
@@ -44,7 +44,7 @@ export const caseRecord = defineRecord({
   ],
 });
 
-export const NEW_CASE_VITALS = ["firstName", "lastName", "dod", "placeOfDeath"];
+const NEW_CASE_VITALS = ["firstName", "lastName", "dod", "placeOfDeath"];
 
 export const newCaseRecord = defineRecord({
   sections: [

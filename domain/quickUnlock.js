@@ -1,7 +1,7 @@
 export const MIN_PASSCODE_LENGTH = 4;
 export const MAX_PASSCODE_LENGTH = 6;
 export const MAX_UNLOCK_FAILURES = 3;
-export const LOCK_TIMEOUT_MS = 5 * 60_000;
+const LOCK_TIMEOUT_MS = 5 * 60_000;
 
 // Network time corrections are smaller than this.
 const CLOCK_DRIFT_TOLERANCE_MS = 2000;

@@ -1,19 +1,20 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+
+import { formatQuantity } from "../quantity.js";
 import { normalizeSearchText } from "../searchText.js";
 import { getSubjectKey } from "./tags.js";
 
-const MINUTE_MS = 60_000;
 const DURATION_UNITS = [
-  { name: "day", ms: 24 * 60 * MINUTE_MS },
-  { name: "hour", ms: 60 * MINUTE_MS },
-  { name: "minute", ms: MINUTE_MS },
+  { name: "day", ms: millisecondsInDay },
+  { name: "hour", ms: millisecondsInHour },
+  { name: "minute", ms: millisecondsInMinute },
 ];
 
 /** Returns the whole units of the largest unit that fits: "2 days", "1 hour". */
 export const formatDuration = (durationMs) => {
   const unit = DURATION_UNITS.find(({ ms }) => durationMs >= ms);
   if (!unit) return "Just now";
-  const count = Math.floor(durationMs / unit.ms);
-  return `${count} ${unit.name}${count === 1 ? "" : "s"}`;
+  return formatQuantity(Math.floor(durationMs / unit.ms), unit.name);
 };
 
 const groupBy = (items, getKey) => {

@@ -41,10 +41,6 @@ export const contactRecord = defineRecord({
   ],
 });
 
-export const BLANK_CONTACT = Object.fromEntries(
-  contactRecord.fields.map(({ name, emptyValue }) => [name, emptyValue]),
-);
-
 /** The informant first, then in the order added. */
 export const sortContacts = (contacts) =>
   [...contacts].sort(

@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { millisecondsInMinute } from "date-fns/constants";
 
 /**
  * What a handler knows besides the store. `time` is when the author made the change: the phone's
@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 export const createMutationContext = ({ mutation, organisation, author, receivedAt }) => {
   const correctedTime = Math.max(0, mutation.createdAt + mutation.clockOffsetMs);
   const time = Math.min(correctedTime, receivedAt ?? correctedTime);
-  const localTime = (receivedAt ?? time) + mutation.utcOffsetMinutes * MINUTE_MS;
+  const localTime = (receivedAt ?? time) + mutation.utcOffsetMinutes * millisecondsInMinute;
   return {
     organisation,
     country: organisation.country,

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 /** Ends a mutation without changing anything. `result` is returned to the author. */
 export class MutationError extends Error {
   constructor(result) {
@@ -33,3 +35,6 @@ export const parseOrReject = (schema, changedFields) => {
     })),
   );
 };
+
+/** For a mutation that takes no `changedFields`. */
+export const parseNoFields = (changedFields) => parseOrReject(z.strictObject({}), changedFields);

@@ -2,11 +2,15 @@ import { createConflict, createInvalidFieldsRejection } from "./errors.js";
 import { findFieldConflicts } from "./fieldConflicts.js";
 
 /** Returns the normalised `changedFields`, or rejects the mutation. */
-export const parseRecordChanges = (record, changedFields, currentValues, context) => {
+const parseRecordChanges = (record, changedFields, currentValues, context) => {
   const result = record.parseChanges(changedFields, currentValues, context);
   if (!result.success) throw createInvalidFieldsRejection(result.issues);
   return result.data;
 };
+
+/** The `validate` step of a creation: a field that `changedFields` lacks counts as blank. */
+export const parseNewRecord = (record, changedFields, context) =>
+  parseRecordChanges(record, { ...record.blankValues, ...changedFields }, {}, context);
 
 const assertKnownFields = (record, changedFields) => {
   const unknownField = Object.keys(changedFields).find(

@@ -122,6 +122,7 @@ export const defineRecord = ({ sections, groups = {}, rules = [] }) => {
     fields,
     groups,
     rules,
+    blankValues: Object.fromEntries(fields.map(({ name, emptyValue }) => [name, emptyValue])),
     getField,
     getFields,
     getSections,

@@ -1,8 +1,7 @@
 import { LIVE_COLLECTIONS } from "../../domain/collections";
+import { formatQuantity } from "../../domain/quantity";
 import { useAreFeedsLive, useIsOnline } from "./useConnection";
 import { useQueueCounts } from "./useQueuedChanges";
-
-const formatChangeCount = (count) => (count === 1 ? "1 change" : `${count} changes`);
 
 /** The state of sync in one line: `{ icon, tone, title, blockedCount }`. */
 export const useSyncSummary = () => {
@@ -17,11 +16,15 @@ export const useSyncSummary = () => {
     return summarize(
       "cloud-alert",
       "error",
-      `${formatChangeCount(blockedCount)} ${verb} attention`,
+      `${formatQuantity(blockedCount, "change")} ${verb} attention`,
     );
   }
   if (waiting > 0) {
-    return summarize("cloud-upload-outline", "neutral", `${formatChangeCount(waiting)} waiting`);
+    return summarize(
+      "cloud-upload-outline",
+      "neutral",
+      `${formatQuantity(waiting, "change")} waiting`,
+    );
   }
   if (!isOnline) return summarize("cloud-off-outline", "neutral", "Offline");
   if (!isLive) return summarize("cloud-sync-outline", "neutral", "Connecting");

@@ -1,12 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
+import { formatQuantity } from "../../domain/quantity";
 import { getRemainingAttemptCount } from "../../domain/quickUnlock";
 import { useAccount } from "./useAccount";
 import { useAdapters } from "./useAdapters";
 import { useQuickUnlock } from "./useQuickUnlock";
-
-const formatAttemptCount = (count) => (count === 1 ? "1 attempt" : `${count} attempts`);
 
 /** The lock screen's state. The last failure leads to full sign-in. */
 export const useUnlockAttempts = () => {
@@ -52,7 +51,7 @@ export const useUnlockAttempts = () => {
     showPrompt: biometricAttempt.mutate,
     error:
       settings.failureCount > 0
-        ? `${failureLabel}. ${formatAttemptCount(remainingCount)} left.`
+        ? `${failureLabel}. ${formatQuantity(remainingCount, "attempt")} left.`
         : null,
   };
 };

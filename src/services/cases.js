@@ -1,17 +1,14 @@
-const createCaseChange = ({ orgId, id }, mutationType, changedFields) => ({
-  mutationType,
-  orgId,
-  caseId: id,
-  documentId: id,
-  changedFields,
-});
+import { enqueueChange, getCaseTarget } from "./changes.js";
 
 /** Changes the case's `status`, `caseType` or `directorId`. */
-export const updateCaseField = ({ queue }, caseSummary, field, value) =>
-  queue.enqueue({
-    ...createCaseChange(caseSummary, "updateCase", { [field]: value }),
-    baseValues: { [field]: caseSummary[field] ?? null },
-  });
+export const updateCaseField = (session, caseSummary, field, value) =>
+  enqueueChange(
+    session,
+    "updateCase",
+    getCaseTarget(caseSummary.orgId, caseSummary.id),
+    { [field]: value },
+    { [field]: caseSummary[field] ?? null },
+  );
 
-export const dismissDuplicate = ({ queue }, caseSummary, otherCaseId) =>
-  queue.enqueue(createCaseChange(caseSummary, "dismissDuplicate", { otherCaseId }));
+export const dismissDuplicate = (session, { orgId, id }, otherCaseId) =>
+  enqueueChange(session, "dismissDuplicate", getCaseTarget(orgId, id), { otherCaseId });

@@ -1,13 +1,4 @@
-// `target` is `{ orgId, caseId, id }`, or the whole document.
-const enqueueChange = (session, mutationType, target, changedFields = {}, baseValues = {}) =>
-  session.queue.enqueue({
-    mutationType,
-    orgId: target.orgId,
-    caseId: target.caseId,
-    documentId: target.id,
-    changedFields,
-    baseValues,
-  });
+import { enqueueChange, getCaseTarget } from "./changes.js";
 
 export const addContact = (session, { orgId, caseId }, fields) =>
   enqueueChange(session, "addContact", { orgId, caseId, id: session.createId() }, fields);
@@ -23,4 +14,4 @@ export const sendMessage = (session, { orgId, caseId }, body) =>
 export const retryMessage = (session, message) => enqueueChange(session, "retryMessage", message);
 
 export const markAnswered = (session, { orgId, id, lastInboundAt }) =>
-  enqueueChange(session, "markAnswered", { orgId, caseId: id, id }, { answeredAt: lastInboundAt });
+  enqueueChange(session, "markAnswered", getCaseTarget(orgId, id), { answeredAt: lastInboundAt });

@@ -13,7 +13,8 @@ const takeNewNotifications = async (transaction, orgId) => {
   const key = getAlertMarkerKey(orgId);
   const seenIds = await readMarker(transaction, key);
   const unreadNotifications = await listOpenDocuments(transaction, orgId, "notifications");
-  const newNotifications = unreadNotifications.filter(({ id }) => !seenIds?.includes(id));
+  const seenIdSet = new Set(seenIds);
+  const newNotifications = unreadNotifications.filter(({ id }) => !seenIdSet.has(id));
   if (!seenIds || newNotifications.length > 0) {
     await writeMarker(transaction, { key, orgId, value: unreadNotifications.map(({ id }) => id) });
   }

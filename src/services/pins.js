@@ -1,3 +1,5 @@
+import { enqueueChange, getCaseTarget } from "./changes.js";
+
 export const MAX_PIN_COUNT = 20;
 
 /** Latest pin first. A pin on a case that no longer exists is left out, and takes no slot. */
@@ -11,13 +13,7 @@ export const listPinnedCaseIds = async ({ database }, orgId) => {
 };
 
 const enqueuePin = (session, { orgId, caseId }, changedFields) =>
-  session.queue.enqueue({
-    mutationType: "setPin",
-    orgId,
-    caseId,
-    documentId: caseId,
-    changedFields,
-  });
+  enqueueChange(session, "setPin", getCaseTarget(orgId, caseId), changedFields);
 
 /** Resolves with false, and changes nothing, when `MAX_PIN_COUNT` other cases are pinned. */
 export const pinCase = async (session, { orgId, caseId }) => {

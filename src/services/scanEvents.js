@@ -1,16 +1,12 @@
 import { isCaseClosed } from "../../domain/caseStatus.js";
 import { createCaseRecordChange } from "./caseRecords.js";
+import { createChange } from "./changes.js";
 import { assertCodeIsUnassigned } from "./tags.js";
 
 // Each function takes the case that the screen showed, and the fields of domain/custody/records.js.
 
-const createEventChange = (session, caseSummary, mutationType, changedFields) => ({
-  mutationType,
-  orgId: caseSummary.orgId,
-  caseId: caseSummary.id,
-  documentId: session.createId(),
-  changedFields,
-});
+const createEventChange = (session, { orgId, id: caseId }, mutationType, changedFields) =>
+  createChange(mutationType, { orgId, caseId, id: session.createId() }, changedFields);
 
 const createRecorder = (mutationType) => (session, caseSummary, fields) =>
   session.queue.enqueue(createEventChange(session, caseSummary, mutationType, fields));

@@ -11,7 +11,7 @@ export const listTagConflicts = async ({ database }, orgId) =>
   );
 
 /** The refused `assignment` mutation, then the mutations of its tag that are held behind it. */
-export const listConflictedMutations = async ({ database }, assignment) =>
+const listConflictedMutations = async ({ database }, assignment) =>
   linkQueueEntries(await readQueue(database))
     .filter(
       ({ mutation, isHeld }) =>

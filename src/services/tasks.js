@@ -1,5 +1,6 @@
 import { OPEN_CASE_STATUSES } from "../../domain/caseStatus.js";
 import { queryDocuments } from "../storage/documents.js";
+import { enqueueChange } from "./changes.js";
 import { addCaseNames } from "./relatedNames.js";
 
 // General tasks and those of open cases. Starting from the open cases keeps the cost independent
@@ -48,25 +49,13 @@ export const readTaskList = async (session, filter, doneLimit) => {
   };
 };
 
-const getAddress = ({ orgId, caseId, id }) => ({ orgId, caseId: caseId ?? null, documentId: id });
-
 export const createTask = (session, { orgId, caseId, ...changedFields }) =>
-  session.queue.enqueue({
-    mutationType: "createTask",
-    ...getAddress({ orgId, caseId, id: session.createId() }),
-    changedFields,
-  });
+  enqueueChange(session, "createTask", { orgId, caseId, id: session.createId() }, changedFields);
 
 export const updateTask = (session, task, { changedFields, baseValues }) =>
-  session.queue.enqueue({
-    mutationType: "updateTask",
-    ...getAddress(task),
-    changedFields,
-    baseValues,
-  });
+  enqueueChange(session, "updateTask", task, changedFields, baseValues);
 
 export const setTaskStatus = (session, task, status) =>
   updateTask(session, task, { changedFields: { status }, baseValues: { status: task.status } });
 
-export const deleteTask = (session, task) =>
-  session.queue.enqueue({ mutationType: "deleteTask", ...getAddress(task), changedFields: {} });
+export const deleteTask = (session, task) => enqueueChange(session, "deleteTask", task);

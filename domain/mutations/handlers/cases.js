@@ -6,7 +6,7 @@ import { getCasePath } from "../../paths.js";
 import { vitalsRecord } from "../../vitals.js";
 import { assignCaseNumber, getCountersPath } from "../caseNumbers.js";
 import { createCaseRecordHandler } from "../caseRecordHandler.js";
-import { parseRecordChanges } from "../recordEdits.js";
+import { parseNewRecord } from "../recordEdits.js";
 import { syncTemplateTasks } from "../templateTasks.js";
 import { dismissDuplicate, flagPossibleDuplicates } from "./duplicates.js";
 import { updateCase } from "./updateCase.js";
@@ -35,8 +35,6 @@ const activateCompleteDraft = async (store, { caseId }) => {
   }
 };
 
-const BLANK_NEW_CASE = Object.fromEntries(newCaseRecord.fields.map(({ name }) => [name, null]));
-
 const createCase = {
   title: "New case",
   record: newCaseRecord,
@@ -44,11 +42,11 @@ const createCase = {
   getPath: ({ caseId }) => getCasePath(caseId),
   getLockKeys: ({ orgId }) => [getCountersPath(orgId)],
   validate: (store, { changedFields }, context) =>
-    parseRecordChanges(newCaseRecord, { ...BLANK_NEW_CASE, ...changedFields }, {}, context),
+    parseNewRecord(newCaseRecord, changedFields, context),
   apply: async (store, mutation, context) => {
     const { orgId, caseId, authorId } = mutation;
     if (await store.get(getCasePath(caseId))) return;
-    const { caseType, ...vitals } = { ...BLANK_NEW_CASE, ...mutation.changedFields };
+    const { caseType, ...vitals } = { ...newCaseRecord.blankValues, ...mutation.changedFields };
     store.set(getCasePath(caseId), {
       orgId,
       caseNumber: null,

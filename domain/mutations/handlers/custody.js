@@ -31,18 +31,12 @@ import { getCasePath } from "../../paths.js";
 import { formatPersonName } from "../../personName.js";
 import { idSchema } from "../envelope.js";
 import { createConflict, createRejection, parseOrReject } from "../errors.js";
-import { parseRecordChanges } from "../recordEdits.js";
+import { parseNewRecord } from "../recordEdits.js";
 
 const getPath = ({ documentId }) => getScanEventPath(documentId);
 
 // Includes the case, so that a refused assignment holds back its own scans and no others.
 const getAssignmentKey = (mutation) => `${getMutationTagPath(mutation)}#${mutation.caseId}`;
-
-/** Validates every field of `record`, present or not. */
-const parseEntry = (record, changedFields, context) => {
-  const blankFields = Object.fromEntries(record.fields.map(({ name }) => [name, null]));
-  return parseRecordChanges(record, { ...blankFields, ...changedFields }, {}, context);
-};
 
 /** `check(store, mutation, context)` gets the parsed fields, and throws to refuse them. */
 const createEventHandler = ({ title, record, check, append }) => ({
@@ -54,7 +48,7 @@ const createEventHandler = ({ title, record, check, append }) => ({
   getLockKeys: (mutation) => [getMutationTagPath(mutation)],
   getRequiredKeys: (mutation) => [getAssignmentKey(mutation)],
   validate: async (store, mutation, context) => {
-    const changedFields = parseEntry(record, mutation.changedFields, context);
+    const changedFields = parseNewRecord(record, mutation.changedFields, context);
     await check(store, { ...mutation, changedFields }, context);
     return changedFields;
   },
@@ -150,7 +144,7 @@ const voidScanEvent = {
   validate: async (store, mutation, context) => {
     const { voidedEventId, ...entryFields } = mutation.changedFields;
     const changedFields = {
-      ...parseEntry(voidRecord, entryFields, context),
+      ...parseNewRecord(voidRecord, entryFields, context),
       ...parseOrReject(voidTargetSchema, { voidedEventId }),
     };
     await assertEventIsVoidable(store, { ...mutation, changedFields }, context);

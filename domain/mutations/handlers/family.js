@@ -1,13 +1,12 @@
 import { z } from "zod";
 
-import { BLANK_CONTACT, contactRecord, getContactPath } from "../../family/contact.js";
+import { contactRecord, getContactPath } from "../../family/contact.js";
 import { getMessagePath, messageBodySchema } from "../../family/message.js";
 import { getCasePath } from "../../paths.js";
-import { createRejection, parseOrReject } from "../errors.js";
-import { mergeRecordEdit, parseRecordChanges, validateRecordEdit } from "../recordEdits.js";
+import { createRejection, parseNoFields, parseOrReject } from "../errors.js";
+import { mergeRecordEdit, parseNewRecord, validateRecordEdit } from "../recordEdits.js";
 import { updateReplyState } from "../replyState.js";
 
-const noFieldsSchema = z.strictObject({});
 const newMessageSchema = z.strictObject({ body: messageBodySchema });
 
 const getTargetContactPath = ({ caseId, documentId }) => getContactPath(caseId, documentId);
@@ -32,14 +31,14 @@ const addContact = {
   isCreation: true,
   getPath: getTargetContactPath,
   validate: (store, { changedFields }, context) =>
-    parseRecordChanges(contactRecord, { ...BLANK_CONTACT, ...changedFields }, {}, context),
+    parseNewRecord(contactRecord, changedFields, context),
   apply: async (store, mutation, context) => {
     const { orgId, caseId, authorId, changedFields } = mutation;
     const path = getTargetContactPath(mutation);
     if (await store.get(path)) return;
     await clearOtherInformants(store, mutation, context);
     store.set(path, {
-      ...BLANK_CONTACT,
+      ...contactRecord.blankValues,
       ...changedFields,
       orgId,
       caseId,
@@ -71,7 +70,7 @@ const removeContact = {
   getPath: getTargetContactPath,
   validate: async (store, mutation) => {
     if (!(await store.get(getTargetContactPath(mutation)))) throw createMissingContactRejection();
-    return parseOrReject(noFieldsSchema, mutation.changedFields);
+    return parseNoFields(mutation.changedFields);
   },
   apply: (store, mutation) => store.update(getTargetContactPath(mutation), { isDeleted: true }),
 };
@@ -108,7 +107,7 @@ const retryMessage = {
     if (message.authorId !== mutation.authorId) {
       throw createRejection("not-author", "Only the author of a reply can send it again.");
     }
-    return parseOrReject(noFieldsSchema, mutation.changedFields);
+    return parseNoFields(mutation.changedFields);
   },
   apply: async (store, mutation) => {
     const message = await store.get(getTargetMessagePath(mutation));

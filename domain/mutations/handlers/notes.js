@@ -6,7 +6,7 @@ import { getCasePath } from "../../paths.js";
 import { idSchema } from "../envelope.js";
 import { createRejection, parseOrReject } from "../errors.js";
 import { assertInDirectory, getMentionValues, notifyOnce } from "../mentionWrites.js";
-import { mergeRecordEdit, parseRecordChanges, validateRecordEdit } from "../recordEdits.js";
+import { mergeRecordEdit, parseNewRecord, validateRecordEdit } from "../recordEdits.js";
 
 const creationSchema = z.strictObject({
   isSharedWithFamily: z.boolean().default(false),
@@ -28,8 +28,8 @@ const getSharingKeys = (mutation) => [`${getPath(mutation)}#isSharedWithFamily`]
 
 /** Parses `body` and `mentions` as new text, and the other changed fields with `schema`. */
 const parseNewText = async (store, mutation, context, schema) => {
-  const { body = null, mentions = [], ...otherFields } = mutation.changedFields;
-  const text = parseRecordChanges(noteRecord, { body, mentions }, {}, context);
+  const { body, mentions, ...otherFields } = mutation.changedFields;
+  const text = parseNewRecord(noteRecord, { body, mentions }, context);
   await assertInDirectory(store, mutation.orgId, listMentionIds(text.mentions));
   return { ...text, ...parseOrReject(schema, otherFields) };
 };

@@ -1,12 +1,10 @@
-import { z } from "zod";
-
 import { createExcerpt } from "../../excerpt.js";
 import { getCaseTargetPath, getTaskTargetPath } from "../../targetPath.js";
 import { getTaskPath, isTaskDone, NEW_TASK_VALUES, taskRecord } from "../../task.js";
-import { createRejection, parseOrReject } from "../errors.js";
+import { createRejection, parseNoFields } from "../errors.js";
 import { readMembers } from "../members.js";
 import { notifyMembers } from "../notifications.js";
-import { mergeRecordEdit, parseRecordChanges, validateRecordEdit } from "../recordEdits.js";
+import { mergeRecordEdit, parseNewRecord, validateRecordEdit } from "../recordEdits.js";
 import { writeTask } from "../taskWrites.js";
 
 const getPath = ({ orgId, caseId, documentId }) =>
@@ -44,10 +42,9 @@ const createTask = {
   isCaseOptional: true,
   getPath,
   validate: async (store, mutation, context) =>
-    parseRecordChanges(
+    parseNewRecord(
       taskRecord,
       { ...NEW_TASK_VALUES, ...mutation.changedFields },
-      {},
       await addAssigneeToContext(store, mutation, context),
     ),
   apply: async (store, mutation, context) => {
@@ -92,7 +89,7 @@ const deleteTask = {
   getPath,
   validate: async (store, mutation) => {
     if (!(await store.get(getPath(mutation)))) throw createMissingTaskRejection();
-    return parseOrReject(z.strictObject({}), mutation.changedFields);
+    return parseNoFields(mutation.changedFields);
   },
   apply: async (store, mutation) => {
     const task = await store.get(getPath(mutation));

@@ -1,4 +1,4 @@
-import { HttpsError } from "firebase-functions/v2/https";
+import { HttpsError } from "firebase-functions/https";
 import { isTokenCurrent } from "../../../domain/twoFactor.js";
 
 const createStaleTokenError = () =>

@@ -1,7 +1,4 @@
-import { FieldValue } from "firebase-admin/firestore";
-
 import { COLLECTIONS } from "../../../domain/collections.js";
-import { encodeDocument } from "../../../domain/firestoreCodec.js";
 import { createBufferedStore } from "../../../domain/mutations/bufferedStore.js";
 import { createMutationContext } from "../../../domain/mutations/context.js";
 import { getHandler } from "../../../domain/mutations/registry.js";
@@ -14,6 +11,7 @@ import {
   writeOutcome,
 } from "./storedOutcomes.js";
 import { createTransactionSource } from "./transactionSource.js";
+import { writeDocument } from "./writeDocument.js";
 
 const listPreloadPaths = (mutation) => [
   ...[mutation.id, ...mutation.dependsOn].map((id) => getOutcomePath(mutation.authorId, id)),
@@ -58,12 +56,7 @@ export const runGroup = (batch, mutations) => {
     }
     const documents = await Promise.all([...involvedPaths].map(store.get));
 
-    for (const document of store.getWrites()) {
-      transaction.set(firestore.doc(document.path), {
-        ...encodeDocument(document),
-        updatedAt: FieldValue.serverTimestamp(),
-      });
-    }
+    for (const document of store.getWrites()) writeDocument(firestore, transaction, document);
     return {
       results,
       documents: documents.filter((document) => document && isSentToAuthor(document, author)),

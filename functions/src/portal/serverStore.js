@@ -1,9 +1,8 @@
-import { FieldValue } from "firebase-admin/firestore";
-
-import { decodeSnapshot, encodeDocument } from "../../../domain/firestoreCodec.js";
+import { decodeSnapshot } from "../../../domain/firestoreCodec.js";
 import { createBufferedStore } from "../../../domain/mutations/bufferedStore.js";
 import { getMemberPath } from "../../../domain/paths.js";
 import { createTransactionSource } from "../mutations/transactionSource.js";
+import { writeDocument } from "../mutations/writeDocument.js";
 
 export const readDocument = async (firestore, path) =>
   decodeSnapshot(await firestore.doc(path).get());
@@ -21,11 +20,8 @@ export const runStoreTransaction = (firestore, preloadPaths, update) =>
     const store = createBufferedStore(source);
     const result = await update(store);
     for (const document of store.getWrites()) {
-      transaction.set(firestore.doc(document.path), {
-        ...encodeDocument(document),
-        version: (await store.getSourceVersion(document.path)) + 1,
-        updatedAt: FieldValue.serverTimestamp(),
-      });
+      const version = (await store.getSourceVersion(document.path)) + 1;
+      writeDocument(firestore, transaction, { ...document, version });
     }
     return result;
   });

@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
 
-export const MAX_TIMESTAMP_SKEW_S = 300;
+const MAX_TIMESTAMP_SKEW_S = 300;
 
 const computeSignature = (signingKey, timestamp, rawBody) =>
   createHmac("sha256", signingKey).update(`${timestamp}.`).update(rawBody).digest("hex");

@@ -1,6 +1,6 @@
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
-import { HttpsError, onCall } from "firebase-functions/v2/https";
+import { HttpsError, onCall } from "firebase-functions/https";
 import { requireFirstFactor, requireUser } from "../auth/requireUser.js";
 import { createEnrolment } from "./attempts.js";
 import { redeemCode } from "./redeemCode.js";

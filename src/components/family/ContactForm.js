@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { BLANK_CONTACT, contactRecord } from "../../../domain/family/contact";
+import { contactRecord } from "../../../domain/family/contact";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import { useRecordForm } from "../../hooks/useRecordForm";
@@ -49,7 +49,7 @@ const ContactForm = ({ caseId, contact, onClose }) => {
   const orgId = useOrganisation().id;
   const form = useRecordForm({
     record: contactRecord,
-    values: contact ?? BLANK_CONTACT,
+    values: contact ?? contactRecord.blankValues,
     draftKey: contact?.path ?? `newContact/${caseId}`,
     context: useRecordContext(),
     onSave: async (edit) => {
