@@ -1,24 +1,31 @@
-import { createRequire } from "node:module";
 import path from "node:path";
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "../../tests/browser/support/browser.js";
+import { findViolations } from "./audit.js";
+import { setTextScale } from "./textScale.js";
 
 export const OUTPUT_DIRECTORY = path.resolve(".cache/screenshots");
 
-const AXE_FILE = createRequire(import.meta.url).resolve("axe-core/axe.min.js");
-const SERIOUS_IMPACTS = ["serious", "critical"];
 const MAX_FRAME_COUNT = 8;
 const FRAME_INTERVAL_MS = 150;
+const TABLET_VIEWPORT = { width: 820, height: 1180 };
 
-const DEFAULT_VARIANT = { suffix: "", colorScheme: "light", viewport: PHONE_VIEWPORT };
-const ALL_VARIANTS = [
-  DEFAULT_VARIANT,
-  { suffix: ".dark", colorScheme: "dark", viewport: PHONE_VIEWPORT },
-  { suffix: ".small", colorScheme: "light", viewport: SMALL_PHONE_VIEWPORT },
-];
+// Colours and names do not depend on the size, so one audit per colour scheme finds everything.
+const VARIANTS = {
+  light: { suffix: "", isAudited: true },
+  dark: { suffix: ".dark", colorScheme: "dark", isAudited: true },
+  small: { suffix: ".small", viewport: SMALL_PHONE_VIEWPORT },
+  "small-dark": { suffix: ".small-dark", colorScheme: "dark", viewport: SMALL_PHONE_VIEWPORT },
+  "large-text": { suffix: ".large-text", fontScale: 2 },
+  tablet: { suffix: ".tablet", viewport: TABLET_VIEWPORT },
+};
 
-async function applyVariant(page, { colorScheme, viewport }) {
+export const VARIANT_NAMES = Object.keys(VARIANTS);
+
+async function applyVariant(page, variant) {
+  const { colorScheme = "light", viewport = PHONE_VIEWPORT, fontScale = 1 } = variant;
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await setTextScale(page, fontScale);
 }
 
 /** Takes frames until two are equal. A spinner never settles, hence the limit. */
@@ -32,30 +39,17 @@ async function saveSettledScreenshot(page, file) {
   }
 }
 
-async function findViolations(page) {
-  if (!(await page.evaluate(() => "axe" in globalThis)))
-    await page.addScriptTag({ path: AXE_FILE });
-  const { violations } = await page.evaluate(() =>
-    globalThis.axe.run("#root", { resultTypes: ["violations"] }),
-  );
-  return violations
-    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
-    .map(({ id, help, nodes }) => {
-      const example = nodes[0].html.replace(/ (class|style|dir)="[^"]*"/g, "");
-      return `${id} (${nodes.length}): ${help}: ${example}`;
-    });
-}
-
-/** Saves the page as `<name>.png`, and prints its serious accessibility violations. */
-export async function capturePage(page, name, { allVariants }) {
+/** Saves the page as `<name><suffix>.png` for each variant, and reports its violations. */
+export async function capturePage(page, name, { variantNames, onProblem }) {
   // A phone has no pointer, so the last click must leave no hover highlight.
   await page.mouse.move(0, 0);
-  for (const variant of allVariants ? ALL_VARIANTS : [DEFAULT_VARIANT]) {
-    const file = path.join(OUTPUT_DIRECTORY, `${name}${variant.suffix}.png`);
+  console.log(`  ${name}`);
+  for (const variantName of variantNames) {
+    const variant = VARIANTS[variantName];
     await applyVariant(page, variant);
-    await saveSettledScreenshot(page, file);
-    console.log(`  ${file}`);
-    for (const violation of await findViolations(page)) console.log(`    axe: ${violation}`);
+    await saveSettledScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}${variant.suffix}.png`));
+    if (!variant.isAudited) continue;
+    for (const violation of await findViolations(page)) onProblem(`axe: ${violation}`);
   }
-  await applyVariant(page, DEFAULT_VARIANT);
+  await applyVariant(page, VARIANTS.light);
 }

@@ -10,10 +10,10 @@ import { ensureTestEmulators } from "../cli/testEmulators.js";
 import { getTestPorts } from "../environment.js";
 import { seedEmulators } from "../seed/index.js";
 import { TEST_LOGINS } from "../testLogins.js";
-import { OUTPUT_DIRECTORY, capturePage } from "./capture.js";
+import { OUTPUT_DIRECTORY, VARIANT_NAMES, capturePage } from "./capture.js";
+import { watchConsole } from "./consoleProblems.js";
 
 const SCENARIO_DIRECTORY = path.join(import.meta.dirname, "scenarios");
-const OFFLINE_ERROR = /net::ERR_INTERNET_DISCONNECTED|Could not reach Cloud Firestore backend/;
 
 async function findScenarios(pattern = "") {
   const fileNames = await readdir(SCENARIO_DIRECTORY);
@@ -29,43 +29,68 @@ async function resetData() {
   await seedEmulators(connectAdmin(getTestPorts()));
 }
 
-async function runScenario(browser, fileName, { allVariants }) {
+function parseVariantNames(list) {
+  const names = list?.split(",") ?? VARIANT_NAMES;
+  const unknownName = names.find((name) => !VARIANT_NAMES.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(`Unknown variant "${unknownName}". Variants: ${VARIANT_NAMES.join(", ")}`);
+  }
+  return names;
+}
+
+/** Resolves with the number of distinct problems, each of which it has printed. */
+async function runScenario(browser, fileName, variantNames) {
   const { default: scenario } = await import(path.join(SCENARIO_DIRECTORY, fileName));
-  const { context, page, errors, setOffline } = await browser.openDevice({ deviceScaleFactor: 2 });
+  const { context, page, setOffline } = await browser.openDevice({ deviceScaleFactor: 2 });
+  const problems = new Set();
+  const expectedErrors = [];
+  const onProblem = (problem) => {
+    if (expectedErrors.some((pattern) => pattern.test(problem))) return;
+    if (!problems.has(problem)) console.error(`    ${problem}`);
+    problems.add(problem);
+  };
+  let hasBeenOffline = false;
+  await watchConsole(page, { hasBeenOffline: () => hasBeenOffline, onProblem });
+
   try {
     await scenario({
       page,
-      setOffline,
+      setOffline: (isOffline) => {
+        hasBeenOffline ||= isOffline;
+        return setOffline(isOffline);
+      },
+      expectError: (pattern) => expectedErrors.push(pattern),
       admin: connectAdmin(getTestPorts()),
-      capture: (name) => capturePage(page, name, { allVariants }),
+      capture: (name) => capturePage(page, name, { variantNames, onProblem }),
       signIn: (login = "owen") => signIn(page, TEST_LOGINS[login] ?? login),
       submitSignIn: (login) => submitSignIn(page, TEST_LOGINS[login] ?? login),
     });
   } catch (error) {
     const file = path.join(OUTPUT_DIRECTORY, `${path.basename(fileName, ".js")}.failure.png`);
     await page.screenshot({ path: file });
-    console.error(`  Failed, see ${file}\n${error.stack}`);
-    process.exitCode = 1;
-  }
-  for (const message of new Set(errors)) {
-    if (!OFFLINE_ERROR.test(message)) console.log(`  console error: ${message}`);
+    onProblem(`Failed, see ${file}\n${error.stack}`);
   }
   await context.close();
+  return problems.size;
 }
 
 await runCommand(async ({ defer }) => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { all: { type: "boolean" } },
+    options: { variants: { type: "string" } },
   });
+  const variantNames = parseVariantNames(values.variants);
   const fileNames = await findScenarios(positionals[0]);
   await Promise.all([buildPreview(), ensureTestEmulators(defer)]);
   const browser = await launchBrowser();
   defer(browser.close);
 
+  let problemCount = 0;
   for (const fileName of fileNames) {
     console.log(fileName);
     await resetData();
-    await runScenario(browser, fileName, { allVariants: values.all });
+    problemCount += await runScenario(browser, fileName, variantNames);
   }
+  console.log(`Saved in ${OUTPUT_DIRECTORY}`);
+  if (problemCount > 0) throw new Error(`Problems found: ${problemCount}`);
 });
