@@ -1,7 +1,7 @@
 import { ALL_CASE_STATUSES } from "../../domain/caseListView.js";
 import { getNameKey } from "../../domain/duplicateCases.js";
 import { splitNewCaseValues } from "../../domain/newCaseForm.js";
-import { createCaseRecordChange } from "./caseRecords.js";
+import { createCallerContactChange, createCaseRecordChange } from "./caseRecords.js";
 import { getPlaceholders, queryCaseRows } from "./caseRows.js";
 
 const MAX_SAME_NAME_COUNT = 5;
@@ -14,19 +14,6 @@ const createIntakeChange = (target, changedFields) =>
     baseValues: Object.fromEntries(Object.keys(changedFields).map((name) => [name, null])),
   });
 
-const createCallerContactChange = (target, contactId, intakeFields) => ({
-  ...target,
-  mutationType: "addContact",
-  documentId: contactId,
-  changedFields: {
-    name: intakeFields.callerName,
-    relationship: intakeFields.callerRelationship ?? null,
-    phone: intakeFields.callerPhone ?? null,
-    email: null,
-    isInformant: false,
-  },
-});
-
 /** Queues the case with its first call and family caller, all or none. Resolves with its id. */
 export const createCase = async (session, orgId, values) => {
   const caseId = session.createId();
@@ -36,9 +23,7 @@ export const createCase = async (session, orgId, values) => {
     { ...target, mutationType: "createCase", documentId: caseId, changedFields: caseFields },
   ];
   if (Object.keys(intakeFields).length > 0) changes.push(createIntakeChange(target, intakeFields));
-  if (intakeFields.isCallerFamily) {
-    changes.push(createCallerContactChange(target, session.createId(), intakeFields));
-  }
+  if (intakeFields.isCallerFamily) changes.push(createCallerContactChange(target, intakeFields));
   await session.queue.enqueue(...changes);
   return caseId;
 };

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { launchSignedIn, pressButton, selectTab } from "../support/app";
 import { createTeam, listServerDocuments, readServerDocument } from "../support/mutations";
+import { openCase, submitRecordForm } from "./pages/caseDetail";
 import { fillFields, fillNewCaseForm, submitCaseForm, waitForCaseDetail } from "./pages/caseList";
 
 const CALLER = {
@@ -16,7 +17,7 @@ const startFirstCallOffline = async () => {
   await screen.findByText(/^No cases yet/);
   await phone.goOffline();
   await fillNewCaseForm("Cremation", { "Last name": "O’Neill" });
-  await pressButton("First call and care alerts");
+  await pressButton(/First call and care alerts/);
   return { orgId, phone };
 };
 
@@ -101,4 +102,56 @@ test("an unfinished first call is still there after a relaunch", async () => {
   await pressButton("New case");
 
   expect(await screen.findByDisplayValue("Claire O’Neill")).toBeOnTheScreen();
+});
+
+describe("a caller who is marked as family later", () => {
+  const createCaseWithCaller = async () => {
+    const { director } = await createTeam();
+    const caseId = await director.createCase();
+    await director.apply({
+      mutationType: "updateIntake",
+      caseId,
+      documentId: "main",
+      changedFields: { callerName: "Claire O’Neill" },
+      baseValues: { callerName: null },
+    });
+    return { director, caseId };
+  };
+
+  const saveCallerAsFamily = async (user, caseId) => {
+    await launchSignedIn(user);
+    await openCase();
+    await pressButton("Edit first call");
+    await markCallerAsFamily();
+    await submitRecordForm();
+    await waitFor(async () =>
+      expect(await readServerDocument(`cases/${caseId}/intake/main`)).toMatchObject({
+        isCallerFamily: true,
+      }),
+    );
+  };
+
+  test("becomes a family contact", async () => {
+    const { director, caseId } = await createCaseWithCaller();
+
+    await saveCallerAsFamily(director, caseId);
+
+    expect(await listServerDocuments(`cases/${caseId}/family`)).toMatchObject([
+      { name: "Claire O’Neill" },
+    ]);
+  });
+
+  test("is not added again when a contact has that name", async () => {
+    const { director, caseId } = await createCaseWithCaller();
+    await director.apply({
+      mutationType: "addContact",
+      caseId,
+      documentId: "claire",
+      changedFields: { name: "Claire O'Neill" },
+    });
+
+    await saveCallerAsFamily(director, caseId);
+
+    expect(await listServerDocuments(`cases/${caseId}/family`)).toHaveLength(1);
+  });
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { isCaseClosed } from "../../../domain/caseStatus";
+import { formatPersonName } from "../../../domain/personName";
 import { useCase } from "../../hooks/useDocuments";
 import HeaderBar from "../common/HeaderBar";
 import ConnectionStrip from "../sync/ConnectionStrip";
@@ -12,7 +13,11 @@ const CaseFormFrame = ({ caseId, title, children }) => {
   const caseSummary = useCase(caseId);
   return (
     <>
-      <HeaderBar title={title} onClose={navigation.goBack} />
+      <HeaderBar
+        title={title}
+        subtitle={caseSummary && formatPersonName(caseSummary)}
+        onClose={navigation.goBack}
+      />
       <ConnectionStrip />
       {caseSummary && isCaseClosed(caseSummary) && <ClosedCaseNotice />}
       {children}

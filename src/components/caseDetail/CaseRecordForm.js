@@ -1,46 +1,33 @@
-import { isCaseClosed } from "../../../domain/caseStatus";
 import { EDITABLE_RECORDS } from "../../../domain/editableRecords";
 import { useCaseSuggestions } from "../../hooks/useCaseSuggestions";
-import { useCase, useCaseRecord } from "../../hooks/useDocuments";
+import { useOrganisation } from "../../hooks/useOrganisation";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
-import { saveCaseRecord } from "../../services/caseRecords";
+import { saveCaseRecord, saveIntake } from "../../services/caseRecords";
 import RecordFields from "../form/RecordFields";
 import RecordFormPage from "../form/RecordFormPage";
-import ClosedCaseNotice from "./ClosedCaseNotice";
 
-const LoadedForm = ({ caseSummary, collection, values, focusField, onSaved }) => {
-  const { id: caseId, orgId } = caseSummary;
+const CaseRecordForm = ({ caseId, collection, values, focusField, onSaved }) => {
   const session = useSession();
+  const orgId = useOrganisation().id;
   const { people, addresses } = useCaseSuggestions(caseId, collection);
+  const saveRecord = collection === "intake" ? saveIntake : saveCaseRecord;
   const form = useRecordForm({
     record: EDITABLE_RECORDS[collection].record,
     values,
     draftKey: `${collection}/${caseId}`,
     context: useRecordContext(),
-    onSave: async ({ changedFields, baseValues }) => {
-      await saveCaseRecord(session, { orgId, caseId, collection, changedFields, baseValues });
+    onSave: async (change) => {
+      await saveRecord(session, { orgId, caseId, collection, ...change });
       onSaved();
     },
   });
 
   return (
-    <>
-      {isCaseClosed(caseSummary) && <ClosedCaseNotice />}
-      <RecordFormPage form={form} focusField={focusField}>
-        <RecordFields form={form} people={people} addresses={addresses} />
-      </RecordFormPage>
-    </>
-  );
-};
-
-const CaseRecordForm = ({ caseId, collection, ...formProps }) => {
-  const caseSummary = useCase(caseId);
-  const values = useCaseRecord(caseId, collection);
-  if (!caseSummary || values === undefined) return null;
-  return (
-    <LoadedForm caseSummary={caseSummary} collection={collection} values={values} {...formProps} />
+    <RecordFormPage form={form} focusField={focusField}>
+      <RecordFields form={form} people={people} addresses={addresses} />
+    </RecordFormPage>
   );
 };
 

@@ -5,7 +5,33 @@ import { columnStyle, MAX_COMPACT_FONT_SCALE, sizes, spacing } from "../../const
 import AppText from "./AppText";
 import IconAction from "./IconAction";
 
-const CenteredTitleRow = ({ title, onBack, onClose, actions }) => (
+const CenteredTitle = ({ title, subtitle }) => (
+  <View style={styles.centeredTitle}>
+    <AppText
+      role="heading"
+      variant="heading"
+      color="onHeader"
+      isCentered
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    >
+      {title}
+    </AppText>
+    {Boolean(subtitle) && (
+      <AppText
+        variant="caption"
+        color="onHeaderSecondary"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {subtitle}
+      </AppText>
+    )}
+  </View>
+);
+
+const CenteredTitleRow = ({ title, subtitle, onBack, onClose, actions }) => (
   <View style={styles.centeredRow}>
     <View style={styles.side}>
       {onBack && (
@@ -21,19 +47,7 @@ const CenteredTitleRow = ({ title, onBack, onClose, actions }) => (
         <IconAction variant="header" icon="close" label="Close" onPress={() => onClose()} />
       )}
     </View>
-    {Boolean(title) && (
-      <AppText
-        role="heading"
-        variant="heading"
-        color="onHeader"
-        isCentered
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.centeredTitle}
-      >
-        {title}
-      </AppText>
-    )}
+    {Boolean(title) && <CenteredTitle title={title} subtitle={subtitle} />}
     <View style={[styles.side, styles.endSide, !title && styles.wideSide]}>{actions}</View>
   </View>
 );
@@ -93,8 +107,8 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
   endSide: { justifyContent: "flex-end" },
-  wideSide: { flexBasis: "auto" },
-  centeredTitle: { flexShrink: 1, paddingHorizontal: spacing.xs },
+  wideSide: { flexBasis: "auto", flexShrink: 1 },
+  centeredTitle: { flexShrink: 1, padding: spacing.xs },
   largeRow: {
     minHeight: 64,
     flexDirection: "row",
@@ -105,7 +119,7 @@ const styles = StyleSheet.create({
   },
   largeTitle: { flex: 1 },
   largeActions: { flexDirection: "row", alignItems: "center", marginRight: -10 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: 14 },
+  content: { gap: 6, paddingHorizontal: spacing.lg, paddingBottom: 14 },
 });
 
 export default HeaderBar;

@@ -1,24 +1,29 @@
 import { EDITABLE_RECORDS } from "../../../domain/editableRecords";
 import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
+import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import CaseRecordForm from "../../components/caseDetail/CaseRecordForm";
-import HeaderBar from "../../components/common/HeaderBar";
-import ConnectionStrip from "../../components/sync/ConnectionStrip";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
+import { useCaseRecord } from "../../hooks/useDocuments";
 
-const EditCaseRecordScreen = ({ navigation, route }) => {
+const EditCaseRecordScreen = ({ route }) => {
   const { caseId, collection, field } = route.params;
+  const values = useCaseRecord(caseId, collection);
+  const closeScreen = useCloseScreen();
+
   return (
-    <>
-      <HeaderBar title={EDITABLE_RECORDS[collection].editTitle} onClose={navigation.goBack} />
-      <ConnectionStrip />
+    <CaseFormFrame caseId={caseId} title={EDITABLE_RECORDS[collection].editTitle}>
       <CaseDetailLoader caseId={caseId} collection={collection}>
-        <CaseRecordForm
-          caseId={caseId}
-          collection={collection}
-          focusField={field}
-          onSaved={navigation.goBack}
-        />
+        {values !== undefined && (
+          <CaseRecordForm
+            caseId={caseId}
+            collection={collection}
+            values={values}
+            focusField={field}
+            onSaved={closeScreen}
+          />
+        )}
       </CaseDetailLoader>
-    </>
+    </CaseFormFrame>
   );
 };
 

@@ -14,11 +14,7 @@ const FirstCallSection = ({ form }) => {
   return (
     <>
       <Card hasRows>
-        <ListRow
-          label="First call and care alerts"
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpandedByUser(!isExpanded)}
-        >
+        <ListRow aria-expanded={isExpanded} onPress={() => setIsExpandedByUser(!isExpanded)}>
           <Icon name="phone-in-talk-outline" color="primary" />
           <RowText
             label="First call and care alerts"
