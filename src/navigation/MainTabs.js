@@ -10,42 +10,39 @@ import TaskListScreen from "../screens/tasks/TaskListScreen";
 
 const Tab = createBottomTabNavigator();
 
+const TABS = [
+  {
+    name: "Cases",
+    component: CaseListScreen,
+    icon: "folder-account-outline",
+    selectedIcon: "folder-account",
+  },
+  {
+    name: "Tasks",
+    component: TaskListScreen,
+    icon: "check-circle-outline",
+    selectedIcon: "check-circle",
+  },
+  { name: "Scan", component: ScanScreen, icon: "barcode-scan" },
+  { name: "Notifications", component: InboxScreen, icon: "bell-outline", selectedIcon: "bell" },
+  { name: "Settings", component: SettingsScreen, icon: "cog-outline", selectedIcon: "cog" },
+];
+
 const renderTabBar = (props) => <MainTabBar {...props} />;
 
 const MainTabs = () => {
-  const unreadCount = useUnreadNotificationCount();
+  const badgeCounts = { Notifications: useUnreadNotificationCount() };
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen
-        name="Cases"
-        component={CaseListScreen}
-        options={{ title: "Cases", icon: "folder-account-outline", selectedIcon: "folder-account" }}
-      />
-      <Tab.Screen
-        name="Tasks"
-        component={TaskListScreen}
-        options={{ title: "Tasks", icon: "check-circle-outline", selectedIcon: "check-circle" }}
-      />
-      <Tab.Screen
-        name="Scan"
-        component={ScanScreen}
-        options={{ title: "Scan", icon: "barcode-scan", selectedIcon: "barcode-scan" }}
-      />
-      <Tab.Screen
-        name="Notifications"
-        component={InboxScreen}
-        options={{
-          title: "Notifications",
-          icon: "bell-outline",
-          selectedIcon: "bell",
-          tabBarBadge: unreadCount,
-        }}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={{ title: "Settings", icon: "cog-outline", selectedIcon: "cog" }}
-      />
+      {TABS.map(({ name, component, ...icons }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ ...icons, tabBarBadge: badgeCounts[name] }}
+        />
+      ))}
     </Tab.Navigator>
   );
 };

@@ -18,6 +18,10 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await capture("case-demographics");
   await press("Case actions");
   await capture("case-actions");
+  await press("Change director");
+  await capture("case-director");
+  await press(/^Close$/);
+  await press("Case actions");
   await press("Close case");
   await capture("case-close");
   await press("Cancel");
@@ -57,14 +61,21 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
 
   await setOffline(false);
   await page.getByText("Keep selected").waitFor();
-  await page.getByText("A change was not accepted").waitFor({ state: "hidden" });
+  await page.getByText("Change not accepted").waitFor({ state: "hidden" });
   await capture("sync-conflict");
   await press("Close");
   await capture("sync-blocked");
   await press(/The date of death/);
   await capture("sync-failed");
+  await press("Discard");
+  await capture("sync-discard");
+  await press("Cancel");
+  await press("Correct and send");
+  await page.getByText("Save and send").waitFor();
+  await capture("sync-correction");
   await press("Close");
   await press("Back");
+  await capture("case-list-not-synced");
   await press(/^Margaret O’Neill/);
   await press("Vitals", "tab");
   await capture("case-notices");

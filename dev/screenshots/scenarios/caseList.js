@@ -21,7 +21,14 @@ export default async ({ page, capture, signIn, setOffline }) => {
 
   await pressButton("Sort and filter");
   await captureWithText("All types", "case-list-sort");
+  await page.getByRole("checkbox", { name: "Pre-need" }).click();
   await pressButton("Done");
+  await page.getByRole("checkbox", { name: "Active" }).click();
+  await captureWithText("cases in this view", "case-list-empty-filter");
+  await pressButton("Sort and filter");
+  await page.getByRole("checkbox", { name: "All types" }).click();
+  await pressButton("Done");
+  await page.getByRole("checkbox", { name: "Active" }).click();
 
   await fillField("Search name or case number", "grene");
   await captureWithText("Similar cases", "case-list-search");
@@ -51,10 +58,22 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await page.getByRole("radio", { name: "Burial" }).click();
   await fillField("First name", NAME_WITH_MANY_PARTS[0]);
   await fillField("Last name", NAME_WITH_MANY_PARTS[1]);
-  await pressButton("First call and care alerts");
+  await pressButton(/^First call and care alerts/);
   await fillField("Access notes", "Two flights of stairs, no lift");
   await capture("new-case-first-call");
   await pressButton("Create case");
+  await captureWithText("Overview", "case-long-name");
+  await page.getByRole("tab", { name: "Vitals" }).click();
+  await pressButton("Edit vitals");
+  await captureWithText("Save", "case-long-name-form");
+  await pressButton("Close");
   await pressButton("Back");
   await captureWithText("Waiting to sync", "case-list-offline");
+
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await pressButton("New task");
+  await pressButton("Case");
+  await captureWithText("Choose a case", "case-picker");
+  await fillField("Search open cases", "zzzz");
+  await captureWithText("No matching cases", "case-picker-no-match");
 };

@@ -1,4 +1,30 @@
-export default async ({ page, capture }) => {
-  await page.getByRole("button", { name: "Sign in", exact: true }).waitFor();
-  await capture("launch");
+const LISTENER_URL = /Firestore\/Listen/;
+const QUERY_URL = /:runQuery/;
+
+export default async ({ page, capture, submitSignIn, admin, expectError }) => {
+  /** Delays the requests to `url` until the returned function is called. */
+  const holdRequests = async (url) => {
+    const { promise, resolve } = Promise.withResolvers();
+    await page.route(url, (route) => promise.then(() => route.fallback()));
+    return resolve;
+  };
+
+  const releaseListeners = await holdRequests(LISTENER_URL);
+  const releaseQueries = await holdRequests(QUERY_URL);
+  await submitSignIn("owen");
+  await page.getByText("Getting ready").waitFor();
+  await capture("getting-ready");
+
+  releaseListeners();
+  await page.getByRole("button", { name: "Not now" }).click();
+  await page.getByRole("progressbar", { name: "Loading cases" }).waitFor();
+  await capture("case-list-loading");
+
+  releaseQueries();
+  await page.getByText("Pinned").waitFor();
+  // The greeting cannot render a user without a name.
+  expectError(/Cannot read properties of null/);
+  await admin.firestore.doc("users/owen").update({ displayName: null });
+  await page.getByText("Something went wrong").waitFor();
+  await capture("crash");
 };

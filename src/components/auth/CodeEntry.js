@@ -8,7 +8,7 @@ import AppText from "../common/AppText";
 import useAnnouncement from "../common/useAnnouncement";
 import CodeField from "./CodeField";
 
-const formatWait = (seconds) =>
+const formatDuration = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 
 /** The code boxes with their progress, error and pause. `activity` names what needs a connection. */
@@ -44,7 +44,7 @@ const CodeEntry = ({ activity, onSubmit, autoFocus = false }) => {
           tone="warning"
           icon="timer-sand"
           title="Too many attempts"
-          message={`Try again in ${formatWait(pauseSeconds)}`}
+          message={`Try again in ${formatDuration(pauseSeconds)}`}
         />
       )}
     </View>

@@ -14,6 +14,7 @@ import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
 import HeaderBar from "../common/HeaderBar";
 import IconAction from "../common/IconAction";
+import SyncIndicator from "../sync/SyncIndicator";
 import CaseMenu from "./CaseMenu";
 
 const describeCase = ({ caseNumber, dob, dod, caseType }, organisation) =>
@@ -25,7 +26,7 @@ const describeCase = ({ caseNumber, dob, dod, caseType }, organisation) =>
     .filter(Boolean)
     .join(" · ");
 
-const HeaderActions = ({ caseSummary }) => {
+const CaseShortcuts = ({ caseSummary }) => {
   const openCase = useOpenCase();
   const { isPinned, togglePin } = usePin(caseSummary.id);
   return (
@@ -35,15 +36,17 @@ const HeaderActions = ({ caseSummary }) => {
         isCompact
         icon="account-heart-outline"
         label="Family"
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
         onPress={() => openCase(caseSummary.id, "family")}
+        style={styles.familyButton}
       />
+      <SyncIndicator />
       <IconAction
         variant="header"
         icon={isPinned ? "pin" : "pin-outline"}
         label={isPinned ? "Unpin case" : "Pin case"}
         onPress={togglePin}
       />
-      <CaseMenu caseSummary={caseSummary} />
     </>
   );
 };
@@ -54,11 +57,20 @@ const CaseHeader = ({ caseSummary }) => {
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const name = formatPersonName(caseSummary);
 
+  // The menu stays mounted, because the keyboard may belong to the search field of its sheet.
+  const actions = (
+    <>
+      {!isKeyboardVisible && <CaseShortcuts caseSummary={caseSummary} />}
+      <CaseMenu caseSummary={caseSummary} />
+    </>
+  );
+
   // One line while the keyboard is up, so that a note or a reply has room on a small phone.
-  if (isKeyboardVisible) return <HeaderBar title={name} onBack={navigation.goBack} />;
+  if (isKeyboardVisible)
+    return <HeaderBar title={name} onBack={navigation.goBack} actions={actions} />;
 
   return (
-    <HeaderBar onBack={navigation.goBack} actions={<HeaderActions caseSummary={caseSummary} />}>
+    <HeaderBar onBack={navigation.goBack} actions={actions}>
       <AppText
         role="heading"
         variant="title"
@@ -86,6 +98,7 @@ const CaseHeader = ({ caseSummary }) => {
 const styles = StyleSheet.create({
   details: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   description: { flex: 1 },
+  familyButton: { flexShrink: 1, paddingHorizontal: spacing.sm },
 });
 
 export default CaseHeader;

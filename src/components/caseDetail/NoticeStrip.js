@@ -2,9 +2,13 @@ import { StyleSheet } from "react-native";
 
 import { sizes, spacing } from "../../constants/theme";
 import AlertBanner from "../common/AlertBanner";
+import useColumnInset from "../common/useColumnInset";
 
 /** A slim, full-width banner under the case's tab bar. Takes the props of AlertBanner. */
-const NoticeStrip = (props) => <AlertBanner style={styles.strip} {...props} />;
+const NoticeStrip = (props) => {
+  const paddingHorizontal = useColumnInset();
+  return <AlertBanner style={[styles.strip, { paddingHorizontal }]} {...props} />;
+};
 
 const styles = StyleSheet.create({
   strip: { minHeight: sizes.touchTarget, borderRadius: 0, paddingVertical: spacing.sm },

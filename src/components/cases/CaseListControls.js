@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { STATUS_FILTER_OPTIONS, toggleFilterValue } from "../../../domain/caseListView";
 import { spacing } from "../../constants/theme";
@@ -13,38 +13,41 @@ const LAYOUT_SWITCHES = {
   card: { nextLayout: "list", icon: "format-list-bulleted", label: "Show as list" },
 };
 
+// Three ticked chips and both buttons fit on one line from this width.
+const MIN_WIDTH_WITH_FULL_CHIPS = 390;
+
 const CaseListControls = ({ view, onChange }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isNarrow = useIsNarrow();
+  const hasCompactChips = useIsNarrow(MIN_WIDTH_WITH_FULL_CHIPS);
   const { statusFilter, caseTypeFilter, layout } = view;
   const { nextLayout, ...layoutAction } = LAYOUT_SWITCHES[layout];
   return (
     <View style={styles.controls}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <View style={styles.chips}>
         {STATUS_FILTER_OPTIONS.map(({ value, label }) => (
           <ChoiceChip
             key={value}
             label={label}
-            isCompact={isNarrow}
+            isCompact={hasCompactChips}
             isSelected={statusFilter.includes(value)}
             onPress={() => onChange({ statusFilter: toggleFilterValue(statusFilter, value) })}
           />
         ))}
-      </ScrollView>
+      </View>
       <IconAction
         icon="sort"
         label="Sort and filter"
         variant={caseTypeFilter.length > 0 ? "tonal" : "plain"}
         onPress={() => setIsSheetOpen(true)}
       />
-      <IconAction {...layoutAction} onPress={() => onChange({ layout: nextLayout })} />
+      {!isNarrow && (
+        <IconAction {...layoutAction} onPress={() => onChange({ layout: nextLayout })} />
+      )}
       <CaseViewSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
+        hasLayoutSwitch={isNarrow}
         view={view}
         onChange={onChange}
       />
@@ -60,7 +63,7 @@ const styles = StyleSheet.create({
     marginRight: -10,
     marginBottom: -spacing.md,
   },
-  chips: { gap: 6 },
+  chips: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });
 
 export default CaseListControls;

@@ -8,10 +8,12 @@ import BottomSheet from "../common/BottomSheet";
 import CheckRow from "../common/CheckRow";
 import ChoiceChip from "../common/ChoiceChip";
 import SectionLabel from "../common/SectionLabel";
+import SwitchRow from "../common/SwitchRow";
 
-const CaseViewSheet = ({ isOpen, onClose, view, onChange }) => {
+/** `hasLayoutSwitch` is for a narrow screen, where the list has no room for its layout button. */
+const CaseViewSheet = ({ isOpen, onClose, hasLayoutSwitch, view, onChange }) => {
   const { caseTypes } = useOrganisation();
-  const { sort, caseTypeFilter } = view;
+  const { layout, sort, caseTypeFilter } = view;
   return (
     <BottomSheet
       isOpen={isOpen}
@@ -20,6 +22,13 @@ const CaseViewSheet = ({ isOpen, onClose, view, onChange }) => {
       hasRows
       footer={<ActionButton label="Done" onPress={onClose} />}
     >
+      {hasLayoutSwitch && (
+        <SwitchRow
+          label="Show as cards"
+          value={layout === "card"}
+          onChange={(isCard) => onChange({ layout: isCard ? "card" : "list" })}
+        />
+      )}
       <SectionLabel style={styles.label}>Sort by</SectionLabel>
       {SORT_OPTIONS.map(({ value, label, description }) => (
         <CheckRow

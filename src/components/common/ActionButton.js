@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
-import { DISABLED_OPACITY, radius, sizes, spacing } from "../../constants/theme";
+import { DISABLED_OPACITY, MAX_FONT_SCALE, radius, sizes, spacing } from "../../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -23,6 +23,7 @@ const ActionButton = ({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
   ...touchableProps
 }) => {
@@ -51,6 +52,7 @@ const ActionButton = ({
         variant={isCompact ? "label" : "rowTitle"}
         color={contentColor}
         isCentered
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

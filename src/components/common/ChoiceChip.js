@@ -32,7 +32,14 @@ const ChoiceChip = ({
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       {...pressableProps}
     >
-      <View style={[styles.chip, isCompact && styles.compact, chipColors]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          leadingIcon && styles.withIcon,
+          chipColors,
+        ]}
+      >
         {leadingIcon && <Icon name={leadingIcon} size={iconSize} color={foreground} />}
         <AppText
           variant={isCompact ? "chip" : "label"}
@@ -62,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   compact: { minHeight: 28, paddingHorizontal: 10 },
+  withIcon: { paddingLeft: spacing.sm },
   label: { flexShrink: 1 },
 });
 

@@ -27,7 +27,7 @@ const DialogPickerField = ({
         {/* Remounting closes Android's dialog, which the lock screen cannot cover. */}
         <Picker
           key={String(isLocked)}
-          aria-label={label}
+          accessibilityLabel={label}
           prompt={label}
           enabled={!isDisabled}
           selectedValue={hasSelection ? value : ""}

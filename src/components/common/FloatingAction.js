@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { radius, shadows, sizes, spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, shadows, sizes, spacing } from "../../constants/theme";
 import ActionButton from "./ActionButton";
 import useColumnInset from "./useColumnInset";
 
@@ -10,7 +10,13 @@ const FloatingAction = ({ label, icon = "plus", onPress, isAboveTabBar = true })
   const bottom = spacing.lg + (isAboveTabBar ? 0 : insets.bottom);
   return (
     <View style={[styles.container, { right, bottom }]}>
-      <ActionButton label={label} icon={icon} onPress={onPress} style={styles.button} />
+      <ActionButton
+        label={label}
+        icon={icon}
+        onPress={onPress}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        style={styles.button}
+      />
     </View>
   );
 };

@@ -33,7 +33,6 @@ const MainTabBar = (tabBarProps) => {
                 </View>
                 <AppText
                   variant="chip"
-
                   color={color}
                   numberOfLines={1}
                   adjustsFontSizeToFit

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { radius, sizes, spacing, typography } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing, typography } from "../../constants/theme";
 import BaseInput from "./BaseInput";
 import Icon from "./Icon";
 import IconAction from "./IconAction";
@@ -20,6 +20,7 @@ const SearchBar = ({ value, onChangeText, placeholder, isOnHeader = true, ...inp
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

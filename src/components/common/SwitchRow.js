@@ -15,7 +15,7 @@ const SwitchRow = ({ icon, label, description, value, onChange, isDisabled = fal
     onPress={() => onChange(!value)}
     trailing={
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -10,7 +10,6 @@ import { spacing } from "../../constants/theme";
 import { useAdapters } from "../../hooks/useAdapters";
 import { useQuickUnlock } from "../../hooks/useQuickUnlock";
 import ActionButton from "../common/ActionButton";
-import useBackButton from "../common/useBackButton";
 import LockLayout from "./LockLayout";
 import PasscodePad from "./PasscodePad";
 
@@ -22,7 +21,6 @@ const PasscodeSetUp = ({ onSaved, onCancel }) => {
   const [entry, setEntry] = useState("");
   const [error, setError] = useState(null);
   const isConfirming = chosenPasscode !== null;
-  useBackButton(onCancel);
 
   const startConfirmation = () => {
     setChosenPasscode(entry);

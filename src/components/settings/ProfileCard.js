@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { ROLE_LABELS } from "../../../domain/roles";
 import { spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import AppText from "../common/AppText";
@@ -7,8 +8,6 @@ import Avatar from "../common/Avatar";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import OrganisationRow from "./OrganisationRow";
-
-const ROLE_LABELS = { director: "Funeral director", staff: "Staff", admin: "Administrator" };
 
 const ProfileCard = () => {
   const { displayName, email, role } = useCurrentUser();

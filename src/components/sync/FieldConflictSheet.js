@@ -10,12 +10,13 @@ import ConflictChoice from "./ConflictChoice";
 
 const describeConflict = ({ mutation, result }, subject, members) => {
   const [editorId, ...otherEditorIds] = new Set(result.conflicts.map(({ editedBy }) => editedBy));
-  const place = subject ? ` for ${subject}` : "";
-  if (otherEditorIds.length > 0) return `Others also changed this${place}. Choose what to keep.`;
+  const subjectSuffix = subject ? ` for ${subject}` : "";
+  if (otherEditorIds.length > 0)
+    return `Others also changed this${subjectSuffix}. Choose what to keep.`;
   if (editorId === mutation.authorId) {
-    return `You also changed this${place} somewhere else. Choose the one to keep.`;
+    return `You also changed this${subjectSuffix} somewhere else. Choose the one to keep.`;
   }
-  return `You and ${getMemberName(members, editorId)} both changed this${place}. Choose the one to keep.`;
+  return `You and ${getMemberName(members, editorId)} both changed this${subjectSuffix}. Choose the one to keep.`;
 };
 
 const FieldConflictSheet = ({ entry, isOpen, onClose }) => {

@@ -14,11 +14,11 @@ const SyncNotices = () => {
 
   useSyncEvent("conflict", ({ id }) => setUnseenConflictIds((ids) => [...ids, id]));
 
-  useSyncEvent("rejected", ({ message }) =>
+  useSyncEvent("rejected", () =>
     showToast({
       tone: "error",
-      title: "A change was not accepted",
-      message: `${message} Your entry is still on this phone.`,
+      title: "Change not accepted",
+      message: "It is still on this phone.",
       action: { label: "Review", onPress: () => navigation.navigate("Sync") },
     }),
   );

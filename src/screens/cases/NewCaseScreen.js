@@ -1,9 +1,9 @@
 import { DEATH_FIELD_NAMES } from "../../../domain/newCaseForm";
-import CaseTypeChips from "../../components/cases/newCase/CaseTypeChips";
 import FirstCallSection from "../../components/cases/newCase/FirstCallSection";
 import SameNameSheet from "../../components/cases/newCase/SameNameSheet";
 import AlertBanner from "../../components/common/AlertBanner";
 import HeaderBar from "../../components/common/HeaderBar";
+import RadioChips from "../../components/common/RadioChips";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
@@ -12,12 +12,19 @@ import { useNewCaseForm } from "../../hooks/useNewCaseForm";
 const PRE_NEED_FIELD_NAMES = ["caseType", "firstName", "lastName"];
 const AT_NEED_FIELD_NAMES = [...PRE_NEED_FIELD_NAMES, ...DEATH_FIELD_NAMES];
 
-const RENDER_INPUTS = { caseType: (inputProps) => <CaseTypeChips {...inputProps} /> };
+const RENDER_INPUTS = {
+  caseType: ({ form, field, ...inputProps }) => (
+    <RadioChips options={field.getOptions(form.context)} {...inputProps} />
+  ),
+};
 
 const NewCaseScreen = ({ navigation }) => {
-  const { form, isPreNeed, sameNameCases, saveAnyway, dismissSameNameCases } = useNewCaseForm(
-    (caseId) => navigation.replace("Case", { caseId }),
-  );
+  // If the form was closed during the save, `replace` would remove the case list instead.
+  const openCreatedCase = (caseId) => {
+    if (navigation.isFocused()) navigation.replace("Case", { caseId });
+  };
+  const { form, isPreNeed, sameNameCases, saveAnyway, dismissSameNameCases } =
+    useNewCaseForm(openCreatedCase);
 
   return (
     <>

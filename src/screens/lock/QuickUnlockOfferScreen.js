@@ -4,9 +4,16 @@ import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
 import Card from "../../components/common/Card";
 import MenuRow from "../../components/common/MenuRow";
+import useBackButton from "../../components/common/useBackButton";
 import PasscodeSetUp from "../../components/lock/PasscodeSetUp";
 import { changeSetting } from "../../components/settings/changeSetting";
 import { useBiometricMethod, useQuickUnlock } from "../../hooks/useQuickUnlock";
+
+// No navigator is mounted yet to handle Android's back button.
+const PasscodeStep = ({ onCancel }) => {
+  useBackButton(onCancel);
+  return <PasscodeSetUp onCancel={onCancel} />;
+};
 
 /** Shown until the user sets up quick unlock or declines. */
 const QuickUnlockOfferScreen = () => {
@@ -14,7 +21,7 @@ const QuickUnlockOfferScreen = () => {
   const method = useBiometricMethod();
   const [isChoosingPasscode, setIsChoosingPasscode] = useState(false);
 
-  if (isChoosingPasscode) return <PasscodeSetUp onCancel={() => setIsChoosingPasscode(false)} />;
+  if (isChoosingPasscode) return <PasscodeStep onCancel={() => setIsChoosingPasscode(false)} />;
 
   return (
     <AuthLayout

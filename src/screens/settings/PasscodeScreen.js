@@ -1,13 +1,15 @@
 import { showToast } from "../../components/common/showToast";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
 import PasscodeSetUp from "../../components/lock/PasscodeSetUp";
 
-const PasscodeScreen = ({ navigation }) => {
+const PasscodeScreen = () => {
+  const closeScreen = useCloseScreen();
   const handleSaved = () => {
     showToast({ tone: "success", title: "Passcode saved" });
-    navigation.goBack();
+    closeScreen();
   };
 
-  return <PasscodeSetUp onSaved={handleSaved} onCancel={navigation.goBack} />;
+  return <PasscodeSetUp onSaved={handleSaved} onCancel={closeScreen} />;
 };
 
 export default PasscodeScreen;

@@ -3,6 +3,7 @@ import AlertBanner from "../../components/common/AlertBanner";
 import HeaderBar from "../../components/common/HeaderBar";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import { useChangeContext } from "../../hooks/useChangeContext";
 import { useDocument } from "../../hooks/useDocuments";
@@ -37,11 +38,13 @@ const CorrectionForm = ({ entry, onSaved }) => {
 /** Reopens the form of a change that the server refused as invalid, with what was entered. */
 const CorrectChangeScreen = ({ navigation, route }) => {
   const entry = useBlockedChanges().find(({ mutation }) => mutation.id === route.params.mutationId);
+  const closeScreen = useCloseScreen();
+
   return (
     <>
       <HeaderBar title="Correct change" onClose={navigation.goBack} />
       <ConnectionStrip />
-      {entry && <CorrectionForm entry={entry} onSaved={navigation.goBack} />}
+      {entry && <CorrectionForm entry={entry} onSaved={closeScreen} />}
     </>
   );
 };

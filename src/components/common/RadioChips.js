@@ -1,15 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../constants/theme";
-import ChoiceChip from "../../common/ChoiceChip";
-import FieldFrame from "../../common/FieldFrame";
+import { spacing } from "../../constants/theme";
+import ChoiceChip from "./ChoiceChip";
+import FieldFrame from "./FieldFrame";
 
-const CaseTypeChips = ({ form, field, label, value, error, onChange }) => (
-  <FieldFrame label={label} error={error}>
+/** A field whose few `options` are all in view. */
+const RadioChips = ({ label, options, value, hint, error, onChange }) => (
+  <FieldFrame label={label} hint={hint} error={error}>
     <View role="radiogroup" aria-label={label} style={styles.chips}>
-      {field.getOptions(form.context).map((option) => (
+      {options.map((option) => (
         <ChoiceChip
-          key={option.value}
+          key={option.label}
           role="radio"
           label={option.label}
           isSelected={option.value === value}
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default CaseTypeChips;
+export default RadioChips;
