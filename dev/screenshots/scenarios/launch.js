@@ -4,9 +4,10 @@ const QUERY_URL = /:runQuery/;
 export default async ({ page, capture, submitSignIn, admin, expectError }) => {
   /** Delays the requests to `url` until the returned function is called. */
   const holdRequests = async (url) => {
-    const { promise, resolve } = Promise.withResolvers();
-    await page.route(url, (route) => promise.then(() => route.fallback()));
-    return resolve;
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    await page.route(url, (route) => released.then(() => route.fallback()));
+    return release;
   };
 
   const releaseListeners = await holdRequests(LISTENER_URL);

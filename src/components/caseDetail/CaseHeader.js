@@ -17,6 +17,9 @@ import IconAction from "../common/IconAction";
 import SyncIndicator from "../sync/SyncIndicator";
 import CaseMenu from "./CaseMenu";
 
+// A longer name is set smaller, so that the last name is not cut off.
+const MAX_LARGE_NAME_LENGTH = 28;
+
 const describeCase = ({ caseNumber, dob, dod, caseType }, organisation) =>
   [
     caseNumber ?? "Waiting to sync",
@@ -73,9 +76,9 @@ const CaseHeader = ({ caseSummary }) => {
     <HeaderBar onBack={navigation.goBack} actions={actions}>
       <AppText
         role="heading"
-        variant="title"
+        variant={name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
         color="onHeader"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {name}

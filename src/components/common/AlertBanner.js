@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { radius, spacing, tones } from "../../constants/theme";
+import { MAX_FONT_SCALE, radius, spacing, tones } from "../../constants/theme";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -24,6 +24,7 @@ const AlertBanner = ({
   action,
   onDismiss,
   isAnnounced = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }) => {
   const { colors } = useTheme();
@@ -36,12 +37,16 @@ const AlertBanner = ({
       <View style={styles.content}>
         <View accessible role={isAnnounced ? "alert" : undefined} style={styles.text}>
           {Boolean(title) && (
-            <AppText weight="semibold" color={foreground}>
+            <AppText weight="semibold" maxFontSizeMultiplier={maxFontScale} color={foreground}>
               {title}
             </AppText>
           )}
           {Boolean(message) && (
-            <AppText variant={title ? "caption" : "body"} color={foreground}>
+            <AppText
+              variant={title ? "caption" : "body"}
+              maxFontSizeMultiplier={maxFontScale}
+              color={foreground}
+            >
               {message}
             </AppText>
           )}
@@ -50,6 +55,7 @@ const AlertBanner = ({
           <ActionButton
             variant="text"
             isCompact
+            maxFontScale={maxFontScale}
             color={foreground}
             style={styles.action}
             {...action}

@@ -23,6 +23,7 @@ const CenteredTitle = ({ title, subtitle }) => (
         color="onHeaderSecondary"
         isCentered
         numberOfLines={1}
+        ellipsizeMode="middle"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {subtitle}

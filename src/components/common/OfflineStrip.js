@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import useColumnInset from "./useColumnInset";
@@ -14,7 +14,12 @@ const OfflineStrip = ({ message = "Offline. Changes are saved on this phone." })
       style={[styles.strip, { paddingHorizontal, backgroundColor: colors.neutralContainer }]}
     >
       <Icon name="cloud-off-outline" size={18} color="neutral" />
-      <AppText variant="caption" color="neutral" style={styles.message}>
+      <AppText
+        variant="caption"
+        color="neutral"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>
