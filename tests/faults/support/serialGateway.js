@@ -6,10 +6,6 @@ import { Mutex } from "async-mutex";
 import { getTestPorts } from "../../../dev/environment.js";
 import { HOST } from "../../../dev/ports.js";
 
-// The Firestore emulator ends overlapping transactions by a lock timeout of about 3 s, and a query
-// locks its whole collection there. So the mutex is shared by all simulations of a process.
-const mutex = new Mutex();
-
 const forwardRequest = async ({ url, headers: { authorization } }, body) => {
   const response = await fetch(`http://${HOST}:${getTestPorts().functions}${url}`, {
     method: "POST",
@@ -20,10 +16,12 @@ const forwardRequest = async ({ url, headers: { authorization } }, body) => {
 };
 
 /**
- * Passes function calls to the emulator one at a time, in order of arrival, even when the caller
- * has died meanwhile. `ports` are the emulators', with the gateway in place of the functions.
+ * Passes function calls on one at a time, even when the caller has died meanwhile, because the
+ * Firestore emulator takes about 3 s to end a deadlock between overlapping transactions. `ports`
+ * are the emulators', with the gateway in place of the functions.
  */
 export const createSerialGateway = async () => {
+  const mutex = new Mutex();
   const server = http.createServer(async (request, response) => {
     try {
       const requestBody = await text(request);
