@@ -86,9 +86,9 @@ test("earlier changes are loaded on request", async () => {
   await launchOnOverview(team.director);
   await openHistory();
 
-  await pressButton("Show earlier changes");
+  await pressButton("Show older changes");
 
-  await waitFor(() => expect(screen.queryByText("Show earlier changes")).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText("Show older changes")).not.toBeOnTheScreen());
   expect(listShownEvents()).toHaveLength(32);
 });
 
@@ -96,7 +96,7 @@ test("more than a page of new changes leaves no gap above the earlier ones", asy
   await changeOccupations(1, 31);
   await launchOnOverview(team.director);
   await openHistory();
-  await pressButton("Show earlier changes");
+  await pressButton("Show older changes");
   await waitFor(() => expect(listShownEvents().length).toBe(32));
 
   await changeOccupations(32, 66);

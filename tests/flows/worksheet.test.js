@@ -37,5 +37,5 @@ test("a worksheet that cannot be created is reported", async () => {
 
   await pressButton(/^Vitals worksheet/);
 
-  expect(await screen.findByText("The worksheet could not be created")).toBeOnTheScreen();
+  expect(await screen.findByText("The vitals worksheet could not be created")).toBeOnTheScreen();
 });

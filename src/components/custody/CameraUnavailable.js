@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
-import { useAdapters } from "../../hooks/useAdapters";
 import ActionButton from "../common/ActionButton";
 import Card from "../common/Card";
 import EmptyState from "../common/EmptyState";
 import FormPage from "../common/FormPage";
+import useLinkActions from "../links/useLinkActions";
 import CodeEntry from "./CodeEntry";
 
 const NO_PERMISSION = {
@@ -21,7 +21,7 @@ const CAMERA_FAILURE = {
 
 /** Explains why there is no camera, and offers manual entry. */
 const CameraUnavailable = ({ permission, onRequestPermission, onRetry, onCode, children }) => {
-  const { links } = useAdapters();
+  const { openSettings } = useLinkActions();
   const isGranted = permission === "granted";
   return (
     <FormPage>
@@ -38,11 +38,7 @@ const CameraUnavailable = ({ permission, onRequestPermission, onRetry, onCode, c
           {isGranted ? (
             <ActionButton variant="tonal" label="Try again" onPress={onRetry} />
           ) : (
-            <ActionButton
-              variant="tonal"
-              label="Open Settings"
-              onPress={() => links.openSettings()}
-            />
+            <ActionButton variant="tonal" label="Open Settings" onPress={openSettings} />
           )}
         </View>
       </EmptyState>

@@ -9,7 +9,7 @@ import AppText from "../common/AppText";
 import GroupedRow from "../common/GroupedRow";
 import Pill from "../common/Pill";
 
-const PersonInCareRow = ({ person: { tag, caseSummary, hasNamesake }, time, ...rowProps }) => (
+const PersonInCareRow = ({ person: { tag, caseSummary, hasNamesake }, now, ...rowProps }) => (
   <GroupedRow style={styles.row} {...rowProps}>
     <View style={styles.text}>
       <AppText variant="rowTitle">{formatPersonName(caseSummary)}</AppText>
@@ -25,7 +25,7 @@ const PersonInCareRow = ({ person: { tag, caseSummary, hasNamesake }, time, ...r
       )}
     </View>
     <AppText variant="label" weight="regular" color="textSecondary">
-      {formatDuration(time - tag.locationSinceAt)}
+      {formatDuration(now - tag.locationSinceAt)}
     </AppText>
   </GroupedRow>
 );

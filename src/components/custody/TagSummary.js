@@ -6,7 +6,7 @@ import { getMemberName } from "../../../domain/memberName";
 import { useMembers } from "../../hooks/useMembers";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";
 import DetailRow from "../common/DetailRow";
-import CareAlertBanners from "./CareAlertBanners";
+import CareAlertBanners from "../overview/CareAlertBanners";
 import PersonHeading from "./PersonHeading";
 
 /** Whose tag it is, what to be careful of, and where it was last seen. */

@@ -3,16 +3,14 @@ import Card from "../common/Card";
 import DetailRow from "../common/DetailRow";
 import IconAction from "../common/IconAction";
 import ListRow from "../common/ListRow";
-import CallButton from "./CallButton";
+import CallButton from "../links/CallButton";
+import LinkButton from "../links/LinkButton";
+import useLinkActions from "../links/useLinkActions";
 import ContactIdentity from "./ContactIdentity";
-import useContactLinks from "./useContactLinks";
 
 const ContactCard = ({ contact, onEdit }) => {
-  const { textContact, emailContact } = useContactLinks();
+  const { composeText, composeEmail } = useLinkActions();
   const { name, phone, email } = contact;
-  const renderAction = (icon, label, onPress) => (
-    <IconAction variant="tonal" icon={icon} iconSize={20} label={label} onPress={onPress} />
-  );
 
   return (
     <Card hasRows>
@@ -29,7 +27,11 @@ const ContactCard = ({ contact, onEdit }) => {
           value={formatPhone(phone)}
           trailing={
             <>
-              {renderAction("message-text", `Text ${name}`, () => textContact(contact))}
+              <LinkButton
+                icon="message-text"
+                label={`Text ${name}`}
+                onPress={() => composeText(phone)}
+              />
               <CallButton contact={contact} />
             </>
           }
@@ -39,7 +41,9 @@ const ContactCard = ({ contact, onEdit }) => {
         <DetailRow
           label="Email"
           value={email}
-          trailing={renderAction("email", `Email ${name}`, () => emailContact(contact))}
+          trailing={
+            <LinkButton icon="email" label={`Email ${name}`} onPress={() => composeEmail(email)} />
+          }
         />
       )}
       {!phone && !email && <DetailRow label="Phone and email" />}

@@ -1,47 +1,26 @@
-import { useState } from "react";
-
 import { contactRecord } from "../../../domain/family/contact";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import { useRecordForm } from "../../hooks/useRecordForm";
-import { useSaveAction } from "../../hooks/useSaveAction";
 import { useSession } from "../../hooks/useSession";
 import { addContact, removeContact, updateContact } from "../../services/family";
-import ActionButton from "../common/ActionButton";
-import ConfirmSheet from "../common/ConfirmSheet";
+import DeleteButton from "../deletion/DeleteButton";
 import RecordFields from "../form/RecordFields";
 import RecordFormPage from "../form/RecordFormPage";
 
-const RemoveContactButton = ({ contact, onRemoved }) => {
-  const runSave = useSaveAction();
-  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
-
-  const confirmRemoval = async () => {
-    setIsConfirmOpen(false);
-    if (await runSave((session) => removeContact(session, contact))) onRemoved();
-  };
-
-  return (
-    <>
-      <ActionButton
-        variant="text"
-        color="error"
-        icon="account-remove-outline"
-        label="Remove contact"
-        onPress={() => setIsConfirmOpen(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirmOpen}
-        title="Remove this contact?"
-        message={`${contact.name} will be removed from this case for everyone. Messages are kept.`}
-        confirmLabel="Remove"
-        isDestructive
-        onConfirm={confirmRemoval}
-        onClose={() => setIsConfirmOpen(false)}
-      />
-    </>
-  );
-};
+const RemoveContactButton = ({ contact, onRemoved }) => (
+  <DeleteButton
+    icon="account-remove-outline"
+    label="Remove contact"
+    confirmation={{
+      title: "Remove this contact?",
+      message: `${contact.name} will be removed from this case for everyone. Messages are kept.`,
+      confirmLabel: "Remove",
+    }}
+    onDelete={(session) => removeContact(session, contact)}
+    onDeleted={onRemoved}
+  />
+);
 
 /** Without `contact` it adds one. */
 const ContactForm = ({ caseId, contact, onClose }) => {

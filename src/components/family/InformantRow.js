@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { joinDetails } from "../../../domain/custody/caseText";
 import { useContacts } from "../../hooks/useContacts";
 import DetailRow from "../common/DetailRow";
-import CallButton from "./CallButton";
+import CallButton from "../links/CallButton";
 
 /** The informant, or the first family contact while there is none. */
 const InformantRow = ({ caseId }) => {
@@ -14,7 +15,7 @@ const InformantRow = ({ caseId }) => {
   return (
     <DetailRow
       icon="account-outline"
-      label={[role, contact?.relationship].filter(Boolean).join(" · ")}
+      label={joinDetails([role, contact?.relationship])}
       value={contact?.name}
       blankText={contacts ? "Not recorded" : "Not on this phone yet"}
       onPress={() => navigation.navigate("FamilyContacts", { caseId })}

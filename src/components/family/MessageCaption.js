@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { joinDetails } from "../../../domain/custody/caseText";
 import { spacing } from "../../constants/theme";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
@@ -23,7 +24,7 @@ const MessageCaption = ({ message, senderName, time, action }) => {
   return (
     <View style={styles.row}>
       <AppText variant="caption" color={color} style={styles.text}>
-        {[senderName, time, deliveryState?.label].filter(Boolean).join(" · ")}
+        {joinDetails([senderName, time, deliveryState?.label])}
       </AppText>
       {deliveryState && <Icon name={deliveryState.icon} size={15} color={color} />}
       {action && <ActionButton variant="text" isCompact style={styles.action} {...action} />}

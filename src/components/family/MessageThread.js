@@ -14,16 +14,16 @@ import { useOrganisation } from "../../hooks/useOrganisation";
 import { useBlockedChanges } from "../../hooks/useQueuedChanges";
 import { useSaveAction } from "../../hooks/useSaveAction";
 import { markAnswered, retryMessage } from "../../services/family";
-import OlderPageFooter from "../caseDetail/OlderPageFooter";
 import AppText from "../common/AppText";
 import useColumnInset from "../common/useColumnInset";
+import OlderPageFooter from "../lists/OlderPageFooter";
 import ChangeSheet from "../sync/ChangeSheet";
 import MessageBubble from "./MessageBubble";
 import MessageCaption from "./MessageCaption";
 import NoMessagesState from "./NoMessagesState";
 
 // A new message moves the thread only for a reader who is already at its end.
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
 const ThreadLabel = ({ children }) => (
   <AppText variant="caption" color="textSecondary" isCentered style={styles.label}>
@@ -99,7 +99,7 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
         data={messages}
         renderItem={renderMessage}
         onEndReached={paging.showOlderPage}
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingHorizontal }]}

@@ -8,7 +8,7 @@ import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import MenuRow from "../common/MenuRow";
 import useColumnInset from "../common/useColumnInset";
-import CallButton from "./CallButton";
+import CallButton from "../links/CallButton";
 import ContactIdentity from "./ContactIdentity";
 
 const MIN_WIDTH_FOR_AVATAR = 360;

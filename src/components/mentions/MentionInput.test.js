@@ -10,6 +10,8 @@ jest.mock("../../hooks/useCoworkers", () => ({
   useCoworkers: () => [
     { id: "luis", displayName: "Luis Ortega", role: "staff" },
     { id: "priya", displayName: "Priya Raman", role: "staff" },
+    { id: "sam-1", displayName: "Sam Lee", role: "staff", email: "sam@example.com" },
+    { id: "sam-2", displayName: "Sam Lee", role: "staff", email: "slee@example.com" },
   ],
 }));
 
@@ -34,7 +36,7 @@ const countOptions = () => screen.queryAllByRole("button", { name: /^Mention / }
 beforeEach(() => renderWithTheme(<NoteField />));
 
 test.each([
-  ["@", 2],
+  ["@", 4],
   ["Ask @pri", 1],
   ["name@example.com", 0],
 ])("typing %j offers %i coworkers", (text, expectedCount) => {
@@ -51,6 +53,13 @@ test("a pick closes the picker and names who is mentioned", () => {
   expect(screen.getByText("Mentions Priya Raman")).toBeOnTheScreen();
 });
 
+test("two coworkers with one name are shown with their email addresses", () => {
+  typeText("@sam");
+
+  expect(screen.getByText("sam@example.com")).toBeOnTheScreen();
+  expect(screen.getByText("slee@example.com")).toBeOnTheScreen();
+});
+
 test("a closed picker stays closed until the next @", () => {
   typeText("@");
   pressButton("Close the staff picker");
@@ -58,5 +67,5 @@ test("a closed picker stays closed until the next @", () => {
   typeText("@l");
   expect(countOptions()).toBe(0);
   typeText("@l @");
-  expect(countOptions()).toBe(2);
+  expect(countOptions()).toBe(4);
 });

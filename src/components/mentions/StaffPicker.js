@@ -1,22 +1,21 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { ROLE_LABELS } from "../../../domain/roles";
 import { MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
 import IconAction from "../common/IconAction";
 import Touchable from "../common/Touchable";
 import useAnnouncement from "../common/useAnnouncement";
+import { describeCoworker } from "./describeCoworker";
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
-const MemberOption = ({ member, onPress }) => {
+const MemberOption = ({ member, description, onPress }) => {
   const { colors } = useTheme();
-  const roleLabel = ROLE_LABELS[member.role];
   return (
     <Touchable
-      aria-label={`Mention ${member.displayName}, ${roleLabel}`}
+      aria-label={`Mention ${member.displayName}, ${description}`}
       onPress={onPress}
       style={[styles.option, { borderColor: colors.divider }]}
     >
@@ -26,7 +25,7 @@ const MemberOption = ({ member, onPress }) => {
           {member.displayName}
         </AppText>
         <AppText variant="chip" weight="regular" color="textSecondary" {...LINE_PROPS}>
-          {roleLabel}
+          {description}
         </AppText>
       </View>
     </Touchable>
@@ -45,7 +44,12 @@ const StaffPicker = ({ members, onPick, onClose }) => {
         contentContainerStyle={styles.options}
       >
         {members.map((member) => (
-          <MemberOption key={member.id} member={member} onPress={() => onPick(member)} />
+          <MemberOption
+            key={member.id}
+            member={member}
+            description={describeCoworker(member, members)}
+            onPress={() => onPick(member)}
+          />
         ))}
       </ScrollView>
       <IconAction

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { joinDetails } from "../../../domain/custody/caseText";
 import { getMemberName } from "../../../domain/memberName";
 import { spacing } from "../../constants/theme";
 import ActionButton from "../common/ActionButton";
@@ -64,7 +65,7 @@ const NoteCard = ({ note, members, formatTime, onOpenActions, onReview }) => {
         <View style={styles.text}>
           <AppText weight="semibold">{authorName}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {details.filter(Boolean).join(" · ")}
+            {joinDetails(details)}
           </AppText>
         </View>
         {onOpenActions && (

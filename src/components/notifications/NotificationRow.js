@@ -1,7 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { joinDetails } from "../../../domain/custody/caseText";
 import { getNotificationKind } from "../../../domain/notificationKinds";
+import { formatZonedTime } from "../../../domain/zonedTime";
 import { radius, spacing } from "../../constants/theme";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import AppText from "../common/AppText";
@@ -9,12 +11,16 @@ import Avatar from "../common/Avatar";
 import GroupedRow from "../common/GroupedRow";
 import Pill from "../common/Pill";
 
-const NotificationRow = ({ notification, timeText, isFirst, isLast, onPress }) => {
+const NotificationRow = ({ notification, isFirst, isLast, onPress }) => {
   const { colors } = useTheme();
+  const organisation = useOrganisation();
   const { kind, read, senderName, caseName, excerpt, orgId, orgName } = notification;
   const { icon, actionText } = getNotificationKind(kind);
-  const otherOrgName = orgId === useOrganisation().id ? null : orgName;
-  const caption = [caseName, timeText].filter(Boolean).join(" · ");
+  const otherOrgName = orgId === organisation.id ? null : orgName;
+  const caption = joinDetails([
+    caseName,
+    formatZonedTime(notification.createdAt, organisation.timeZone),
+  ]);
   const label = [!read && "Unread", `${senderName} ${actionText}`, excerpt, caption, otherOrgName]
     .filter(Boolean)
     .join(". ");

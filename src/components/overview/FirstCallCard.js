@@ -5,7 +5,7 @@ import { intakeRecord } from "../../../domain/intake";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import Card from "../common/Card";
 import DetailRow from "../common/DetailRow";
-import { useFirstCallActions } from "./useFirstCallActions";
+import useFirstCallActions from "./useFirstCallActions";
 
 /** What the removal team needs. Renders nothing when the first call recorded none of it. */
 const FirstCallCard = ({ caseId, intake }) => {

@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { describeTag, describeWhereabouts } from "../../../domain/custody/tags";
 import { formatZoned } from "../../../domain/zonedTime";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOrganisation } from "../../hooks/useOrganisation";
+import ActionButton from "../common/ActionButton";
 import DetailRow from "../common/DetailRow";
 
 const getLabel = (tag, timeZone) => {
@@ -12,10 +15,19 @@ const getLabel = (tag, timeZone) => {
   return `${state} since ${formatDay(tag.inCareSinceAt)}`;
 };
 
-/** `tag` is undefined before the decedent is tagged. */
-const WhereaboutsRow = ({ caseId, tag }) => {
+/** `tag` is undefined before the decedent is tagged. `isAwaitingRemoval` offers to tag them. */
+const WhereaboutsRow = ({ caseId, tag, isAwaitingRemoval }) => {
+  const navigation = useNavigation();
   const openCase = useOpenCase();
   const { timeZone } = useOrganisation();
+  const tagButton = (
+    <ActionButton
+      variant="tonal"
+      isCompact
+      label="Assign tag"
+      onPress={() => navigation.navigate("AssignTag", { caseId })}
+    />
+  );
   return (
     <DetailRow
       icon="map-marker-outline"
@@ -23,6 +35,7 @@ const WhereaboutsRow = ({ caseId, tag }) => {
       value={tag && describeWhereabouts(tag)}
       blankText="Not tagged"
       onPress={() => openCase(caseId, "tracking")}
+      trailing={isAwaitingRemoval ? tagButton : null}
     />
   );
 };

@@ -1,12 +1,12 @@
 import { createMentionText } from "../../../domain/mentions";
 import { getDifferingZoneName } from "../../../domain/service";
 import { formatZoned, formatZonedTime } from "../../../domain/zonedTime";
-import { useAdapters } from "../../hooks/useAdapters";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import DetailRow from "../common/DetailRow";
-import IconAction from "../common/IconAction";
+import LinkButton from "../links/LinkButton";
+import useLinkActions from "../links/useLinkActions";
 import MentionText from "../mentions/MentionText";
 
 const formatServiceTime = (serviceAt, timeZone) =>
@@ -17,7 +17,7 @@ const formatServiceTime = (serviceAt, timeZone) =>
 const ServiceDetails = ({ service, onEditNotes }) => {
   const { serviceAt, location, officiant, notes, mentions } = service;
   const { timeZone } = useOrganisation();
-  const { links } = useAdapters();
+  const { openDirections } = useLinkActions();
 
   return (
     <>
@@ -38,11 +38,10 @@ const ServiceDetails = ({ service, onEditNotes }) => {
           value={location}
           trailing={
             Boolean(location) && (
-              <IconAction
-                variant="tonal"
+              <LinkButton
                 icon="directions"
                 label={`Directions to ${location}`}
-                onPress={() => links.openDirections(location)}
+                onPress={() => openDirections(location)}
               />
             )
           }

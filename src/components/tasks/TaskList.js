@@ -7,6 +7,7 @@ import { getMemberName } from "../../../domain/memberName";
 import { formatRelativeDay } from "../../../domain/relativeDay";
 import { isTaskDone } from "../../../domain/task";
 import { formatTaskDue, groupTasks, isTaskOverdue } from "../../../domain/taskSchedule";
+import { spacing } from "../../constants/theme";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useMembers } from "../../hooks/useMembers";
 import { useOrganisation } from "../../hooks/useOrganisation";
@@ -33,8 +34,9 @@ const formatAssignee = ({ assigneeId }, members) =>
   assigneeId ? getMemberName(members, assigneeId) : "Unassigned";
 
 const formatTaskDate = (task, now, timeZone) => {
-  if (isTaskDone(task))
+  if (isTaskDone(task)) {
     return task.completedAt && formatRelativeDay(task.completedAt, now, timeZone);
+  }
   return task.dueAt && formatTaskDue(task.dueAt, now, timeZone);
 };
 
@@ -103,7 +105,7 @@ const TaskList = ({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  firstLabel: { paddingTop: 4 },
+  firstLabel: { paddingTop: spacing.xs },
 });
 
 export default TaskList;

@@ -1,5 +1,6 @@
+import { getMemberName } from "../../../domain/memberName";
 import { formatPersonName } from "../../../domain/personName";
-import { useMemberNames } from "../../hooks/useMembers";
+import { useMembers } from "../../hooks/useMembers";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";
 import Card from "../common/Card";
@@ -8,7 +9,7 @@ import DetailRow from "../common/DetailRow";
 /** What the task form does not edit: the task's case, and who completed it. */
 const TaskSummaryCard = ({ task, caseSummary }) => {
   const openCase = useOpenCase();
-  const memberNames = useMemberNames();
+  const members = useMembers();
   const formatTime = useTimeFormatter();
   return (
     <Card hasRows>
@@ -23,7 +24,7 @@ const TaskSummaryCard = ({ task, caseSummary }) => {
           icon="check-circle-outline"
           iconColor="success"
           label={`Completed · ${formatTime(task.completedAt)}`}
-          value={memberNames[task.completedBy]}
+          value={getMemberName(members, task.completedBy)}
         />
       )}
     </Card>

@@ -45,7 +45,7 @@ const NamesakeWarnings = ({ namesakeGroups }) => (
 );
 
 const CareList = ({ locations, namesakeGroups }) => {
-  const time = useCurrentTime();
+  const now = useCurrentTime();
   const openCase = useOpenCase();
   const contentStyle = useListContentStyle();
 
@@ -55,7 +55,7 @@ const CareList = ({ locations, namesakeGroups }) => {
     ) : (
       <PersonInCareRow
         person={person}
-        time={time}
+        now={now}
         isFirst={isFirst}
         isLast={isLast}
         onPress={() => openCase(person.tag.caseId, "tracking")}

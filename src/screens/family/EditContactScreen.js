@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-
 import { getContactPath } from "../../../domain/family/contact";
 import EmptyState from "../../components/common/EmptyState";
 import HeaderBar from "../../components/common/HeaderBar";
@@ -29,7 +27,7 @@ const EditContactScreen = ({ navigation, route }) => {
   const { caseId, contactId } = route.params;
   const close = () => navigation.goBack();
   return (
-    <View style={styles.screen}>
+    <>
       <HeaderBar title={contactId ? "Edit contact" : "New contact"} onClose={close} />
       <ConnectionStrip />
       {contactId ? (
@@ -37,10 +35,8 @@ const EditContactScreen = ({ navigation, route }) => {
       ) : (
         <ContactForm caseId={caseId} onClose={close} />
       )}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
 
 export default EditContactScreen;

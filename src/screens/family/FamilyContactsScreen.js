@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-
 import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingAction from "../../components/common/FloatingAction";
@@ -17,7 +15,7 @@ const FamilyContactsScreen = ({ navigation, route }) => {
   const openForm = (contactId) => navigation.navigate("EditContact", { caseId, contactId });
 
   return (
-    <View style={styles.screen}>
+    <>
       <HeaderBar title="Family contacts" onBack={() => navigation.goBack()} />
       <ConnectionStrip />
       <CaseDetailLoader caseId={caseId} collection="family">
@@ -46,10 +44,8 @@ const FamilyContactsScreen = ({ navigation, route }) => {
           onPress={() => openForm()}
         />
       )}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
 
 export default FamilyContactsScreen;

@@ -4,7 +4,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
-import KeyboardSpacer from "../../components/family/KeyboardSpacer";
+import KeyboardSpacer from "../../components/composer/KeyboardSpacer";
 import MessageThread from "../../components/family/MessageThread";
 import PrimaryContactCard from "../../components/family/PrimaryContactCard";
 import ReplyComposer from "../../components/family/ReplyComposer";

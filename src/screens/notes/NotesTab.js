@@ -1,6 +1,7 @@
 import { useRef } from "react";
 
 import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
+import KeyboardSpacer from "../../components/composer/KeyboardSpacer";
 import NoteComposer from "../../components/notes/NoteComposer";
 import NoteList from "../../components/notes/NoteList";
 import { useIsCaseEditable } from "../../hooks/useIsCaseEditable";
@@ -16,6 +17,7 @@ const NotesTab = ({ route }) => {
       <CaseDetailLoader caseId={caseId} collection="notes">
         <NoteList ref={listRef} caseId={caseId} isEditable={isEditable} />
       </CaseDetailLoader>
+      <KeyboardSpacer />
       {isEditable && <NoteComposer caseId={caseId} onAdded={scrollToNewest} />}
     </>
   );

@@ -1,10 +1,10 @@
 import { coworkerTagRecord } from "../../../domain/note";
 import { formatPersonName } from "../../../domain/personName";
-import { ROLE_LABELS } from "../../../domain/roles";
 import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import AlertBanner from "../../components/common/AlertBanner";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
+import { describeCoworker } from "../../components/mentions/describeCoworker";
 import { MENTION_INPUTS } from "../../components/mentions/mentionInputs";
 import { useCoworkers } from "../../hooks/useCoworkers";
 import { useCase } from "../../hooks/useDocuments";
@@ -14,17 +14,18 @@ import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { createNote } from "../../services/notes";
 
-const toOption = ({ id, displayName, role }) => ({
-  value: id,
-  label: displayName,
-  description: ROLE_LABELS[role],
-});
+const toOptions = (coworkers) =>
+  coworkers.map((coworker) => ({
+    value: coworker.id,
+    label: coworker.displayName,
+    description: describeCoworker(coworker, coworkers),
+  }));
 
 const TagForm = ({ caseSummary }) => {
   const { id: caseId, orgId } = caseSummary;
   const session = useSession();
   const openCase = useOpenCase();
-  const coworkerOptions = useCoworkers().map(toOption);
+  const coworkerOptions = toOptions(useCoworkers());
   const form = useRecordForm({
     record: coworkerTagRecord,
     draftKey: `coworkerTag/${caseId}`,

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-
 import { NOTIFICATION_KINDS } from "../../../domain/notificationKinds";
 import AlertBanner from "../../components/common/AlertBanner";
 import AppText from "../../components/common/AppText";
@@ -40,7 +38,7 @@ const NotificationSettingsScreen = ({ navigation }) => {
   const organisation = useOrganisation();
   const { isDenied, openSystemSettings } = useAlertPermission();
   return (
-    <View style={styles.screen}>
+    <>
       <HeaderBar title="Notification settings" onBack={navigation.goBack} />
       <ConnectionStrip />
       <ScrollPage>
@@ -65,10 +63,8 @@ const NotificationSettingsScreen = ({ navigation }) => {
           message="Nothing new arrives while the app is closed or suspended in the background. What you missed appears when you open it."
         />
       </ScrollPage>
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
 
 export default NotificationSettingsScreen;

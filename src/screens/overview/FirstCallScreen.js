@@ -1,6 +1,6 @@
 import CaseRecordPage from "../../components/caseDetail/CaseRecordPage";
 import CaseScreenHeader from "../../components/overview/CaseScreenHeader";
-import { useFirstCallActions } from "../../components/overview/useFirstCallActions";
+import useFirstCallActions from "../../components/overview/useFirstCallActions";
 import { useCaseRecord } from "../../hooks/useDocuments";
 
 const FirstCallScreen = ({ route }) => {

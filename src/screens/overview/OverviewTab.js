@@ -6,7 +6,7 @@ import RefreshBar from "../../components/common/RefreshBar";
 import ScrollPage from "../../components/common/ScrollPage";
 import InformantRow from "../../components/family/InformantRow";
 import LatestNoteCard from "../../components/notes/LatestNoteCard";
-import CareAlerts from "../../components/overview/CareAlerts";
+import CareAlertBanners from "../../components/overview/CareAlertBanners";
 import CaseLinksCard from "../../components/overview/CaseLinksCard";
 import CertificateCard from "../../components/overview/CertificateCard";
 import DraftCard from "../../components/overview/DraftCard";
@@ -21,7 +21,7 @@ import { useOrganisation } from "../../hooks/useOrganisation";
 
 // There is no CaseDetailLoader here: the alerts come from the case summary, and must show even
 // when the phone holds none of the details.
-const OverviewTab = ({ route }) => {
+const OverviewTab = ({ navigation, route }) => {
   const { caseId } = route.params;
   const organisation = useOrganisation();
   const caseSummary = useCase(caseId);
@@ -36,17 +36,26 @@ const OverviewTab = ({ route }) => {
   const decedentTag = findDecedentTag(tags);
   const isPreNeed = isPreNeedType(organisation, caseSummary.caseType);
   const isUntagged = areTagsLoaded && !decedentTag && !isPreNeed;
-  const isAwaitingRemoval = isUntagged && !isCaseClosed(caseSummary);
+  const isEditable = !isCaseClosed(caseSummary);
+  const isAwaitingRemoval = isUntagged && isEditable;
+  const editAlert = (field) =>
+    navigation.navigate("EditCaseRecord", { caseId, collection: "intake", field });
 
   return (
     <>
       <RefreshBar isVisible={isRefreshing} />
       <ScrollPage>
-        <CareAlerts caseSummary={caseSummary} />
+        <CareAlertBanners caseSummary={caseSummary} onEdit={isEditable ? editAlert : undefined} />
         {isAwaitingRemoval && intake && <FirstCallCard caseId={caseId} intake={intake} />}
         {caseSummary.status === "draft" && !isPreNeed && <DraftCard caseSummary={caseSummary} />}
         <Card hasRows>
-          {(decedentTag || isUntagged) && <WhereaboutsRow caseId={caseId} tag={decedentTag} />}
+          {(decedentTag || isUntagged) && (
+            <WhereaboutsRow
+              caseId={caseId}
+              tag={decedentTag}
+              isAwaitingRemoval={isAwaitingRemoval}
+            />
+          )}
           <ServiceRow caseSummary={caseSummary} />
           <InformantRow caseId={caseId} />
         </Card>

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-
 import { isCaseClosed } from "../../../domain/caseStatus";
 import { getTaskPath } from "../../../domain/task";
 import EmptyState from "../../components/common/EmptyState";
@@ -50,7 +48,7 @@ const EditTaskScreen = ({ navigation, route }) => {
   const { taskId, caseId = null } = route.params ?? {};
   const close = () => navigation.goBack();
   return (
-    <View style={styles.screen}>
+    <>
       <HeaderBar title={taskId ? "Edit task" : "New task"} onClose={close} />
       <ConnectionStrip />
       {taskId ? (
@@ -58,10 +56,8 @@ const EditTaskScreen = ({ navigation, route }) => {
       ) : (
         <NewTaskForm caseId={caseId} onClose={close} />
       )}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
 
 export default EditTaskScreen;
