@@ -114,7 +114,7 @@ test("a message that needs no reply stops the family counting as waiting", async
   await postToWebhook(createInboundEvent(caseId, { body: "Thank you." }));
   await launchOnFamily();
 
-  await pressButton("No reply needed");
+  await pressButton("Mark as answered");
 
   await waitFor(async () =>
     expect(await listServerDocuments("cases", { orgId, isAwaitingReply: false })).toHaveLength(1),

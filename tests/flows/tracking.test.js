@@ -187,10 +187,8 @@ describe("Tracking", () => {
     await phone.goOffline();
 
     await pressButton("Add to tracking");
-    await pressButton("Tag the decedent or an item");
     await pressButton("Generate a code");
     await screen.findByText(/^[A-Z\d]{6}$/);
-    await pressButton("An item", "radio");
     await typeText("Item", "Wristwatch");
     await pressButton("Chapel", "radio");
     await pressButton("Assign tag");

@@ -157,7 +157,7 @@ export default async (context) => {
   await steps.press("Tracking", "tab");
   await steps.waitForText("No tags yet");
   await capture("custody-tracking-conflict");
-  await steps.press("Add a tag");
+  await steps.press("Assign tag");
   await steps.press("An item", "radio");
   await capture("custody-assign-item");
 };

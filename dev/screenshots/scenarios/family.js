@@ -45,7 +45,7 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await press("Back");
 
   await openFamily("Eleanor");
-  await waitForText("No reply needed");
+  await waitForText("Mark as answered");
   await capture("family-waiting");
   await press("Back");
 

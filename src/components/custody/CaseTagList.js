@@ -9,6 +9,7 @@ import {
   describeWhereabouts,
   formatTagCode,
   getTagIcon,
+  isOnBody,
 } from "../../../domain/custody/tags";
 import ActionSheet from "../common/ActionSheet";
 import Card from "../common/Card";
@@ -41,6 +42,10 @@ const CaseTagList = ({ caseSummary, tags }) => {
     onPress: () => navigation.navigate(route, { caseId: caseSummary.id }),
   });
 
+  const assignAction = toAction(STEPS.assign);
+  // Remains cannot be received while the decedent is here, so there is nothing to choose.
+  const isDecedentHere = tags.find(isOnBody)?.status === "inCare";
+
   return (
     <>
       <SectionLabel
@@ -48,7 +53,7 @@ const CaseTagList = ({ caseSummary, tags }) => {
           isEditable && {
             label: "Add",
             "aria-label": "Add to tracking",
-            onPress: () => setIsAddSheetOpen(true),
+            onPress: isDecedentHere ? assignAction.onPress : () => setIsAddSheetOpen(true),
           }
         }
       >
@@ -61,7 +66,7 @@ const CaseTagList = ({ caseSummary, tags }) => {
             icon="tag-outline"
             title="No tags yet"
             message={isEditable ? OPEN_MESSAGE : CLOSED_MESSAGE}
-            action={isEditable && { ...toAction(STEPS.assign), label: "Add a tag" }}
+            action={isEditable && { ...assignAction, label: "Assign tag" }}
           />
         )}
         {tags.map((tag) => (

@@ -13,8 +13,6 @@ import { showToast } from "../common/showToast";
 import AuthorNote from "./AuthorNote";
 import LocationField from "./LocationField";
 
-const SHEET_PADDING = 20;
-
 // The current location is the least likely destination.
 const moveToEnd = (locations, lastLocation) => [
   ...locations.filter((location) => location !== lastLocation),
@@ -68,7 +66,7 @@ const CheckInPanel = ({ tag, caseSummary, onCheckedIn, onOpenChecklist }) => {
         locations={moveToEnd(listLocations(organisation, caseSummary), tag.lastLocation)}
         value={input}
         error={error}
-        edgeInset={SHEET_PADDING}
+        isInSheet
         onChange={changeLocation}
       />
       <ActionButton

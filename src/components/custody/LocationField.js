@@ -9,10 +9,12 @@ import ChoiceChip from "../common/ChoiceChip";
 import FieldFrame from "../common/FieldFrame";
 import PickerField from "../common/PickerField";
 import TextField from "../common/TextField";
+import RadioChips from "./RadioChips";
 
 const OTHER = "Other…";
+const SHEET_PADDING = 20;
 
-const LocationChips = ({ label, locations, value, error, edgeInset, onChange, onShowAll }) => (
+const LocationRow = ({ label, locations, value, error, onChange, onShowAll }) => (
   <FieldFrame error={error}>
     <View style={styles.labelRow}>
       <AppText variant="caption" weight="medium" style={styles.label}>
@@ -26,8 +28,8 @@ const LocationChips = ({ label, locations, value, error, edgeInset, onChange, on
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -edgeInset }}
-      contentContainerStyle={[styles.chips, { paddingHorizontal: edgeInset }]}
+      style={styles.scroll}
+      contentContainerStyle={styles.chips}
     >
       {locations.map((location) => (
         <ChoiceChip
@@ -43,10 +45,10 @@ const LocationChips = ({ label, locations, value, error, edgeInset, onChange, on
 );
 
 /**
- * One tap picks one of `locations`. "More" shows the full list, with a typed "Other". `edgeInset` is
- * the container's padding, which the row of chips scrolls across.
+ * One tap picks one of `locations`, and "Other…" takes a typed one. A sheet has room for one row,
+ * so with `isInSheet` the chips scroll and "More" opens the full list.
  */
-const LocationField = ({ label, locations, value, error, edgeInset = spacing.lg, onChange }) => {
+const LocationField = ({ label, locations, value, error, isInSheet = false, onChange }) => {
   const [isListShown, setIsListShown] = useState(false);
   const [isOtherChosen, setIsOtherChosen] = useState(false);
   const isTyped = isOtherChosen || (value !== "" && !locations.includes(value));
@@ -81,11 +83,23 @@ const LocationField = ({ label, locations, value, error, edgeInset = spacing.lg,
       />
     );
   }
+  const options = toOptions([...locations, OTHER]);
+  if (!isInSheet) {
+    return (
+      <RadioChips
+        label={label}
+        options={options}
+        value={value}
+        error={error}
+        onChange={pickOption}
+      />
+    );
+  }
   if (isListShown) {
     return (
       <PickerField
         label={label}
-        options={toOptions([...locations, OTHER])}
+        options={options}
         value={value || null}
         error={error}
         onChange={pickOption}
@@ -93,12 +107,11 @@ const LocationField = ({ label, locations, value, error, edgeInset = spacing.lg,
     );
   }
   return (
-    <LocationChips
+    <LocationRow
       label={label}
       locations={locations}
       value={value}
       error={error}
-      edgeInset={edgeInset}
       onChange={onChange}
       onShowAll={() => setIsListShown(true)}
     />
@@ -109,7 +122,9 @@ const styles = StyleSheet.create({
   labelRow: { flexDirection: "row", alignItems: "center", marginVertical: -spacing.sm },
   label: { flex: 1 },
   more: { marginRight: -spacing.md },
-  chips: { gap: spacing.sm },
+  // The chips scroll to the edges of the sheet.
+  scroll: { marginHorizontal: -SHEET_PADDING },
+  chips: { gap: spacing.sm, paddingHorizontal: SHEET_PADDING },
 });
 
 export default LocationField;

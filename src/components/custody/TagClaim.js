@@ -6,7 +6,7 @@ import AppText from "../common/AppText";
 import Pill from "../common/Pill";
 
 const ACCEPTED_PILL = { label: "Has the tag", icon: "tag-outline", tone: "neutral" };
-const REFUSED_PILL = { label: "Has no valid tag", icon: "tag-off-outline", tone: "error" };
+const REFUSED_PILL = { label: "Needs a new tag", icon: "tag-off-outline", tone: "error" };
 
 /** One side of a tag conflict. */
 const TagClaim = ({ isAccepted = false, name, subject, author }) => {

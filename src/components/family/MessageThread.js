@@ -61,7 +61,7 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
     }
     if (message === messages[0] && message.direction === "in" && caseSummary?.isAwaitingReply) {
       const onPress = () => runSave((session) => markAnswered(session, caseSummary));
-      return { label: "No reply needed", onPress };
+      return { label: "Mark as answered", onPress };
     }
     return null;
   };

@@ -16,8 +16,8 @@ import CaseCaption from "../../components/custody/CaseCaption";
 import EntryFormPage from "../../components/custody/EntryFormPage";
 import LocationField from "../../components/custody/LocationField";
 import RadioChips from "../../components/custody/RadioChips";
-import ScanStep from "../../components/custody/ScanStep";
 import TagCodeField from "../../components/custody/TagCodeField";
+import useCodeScan from "../../components/custody/useCodeScan";
 import useEntryForm from "../../components/custody/useEntryForm";
 import RecordFields from "../../components/form/RecordFields";
 import { useCase } from "../../hooks/useDocuments";
@@ -61,7 +61,6 @@ const CaseField = ({ caseSummary, onSelect }) => {
 const AssignTagScreen = ({ route: { params } }) => {
   const organisation = useOrganisation();
   const [caseId, setCaseId] = useState(params.caseId ?? null);
-  const [isScanning, setIsScanning] = useState(false);
   const caseSummary = useCase(caseId);
   const isRemoval = !useCaseTags(caseId)?.some(isOnBody);
 
@@ -70,7 +69,7 @@ const AssignTagScreen = ({ route: { params } }) => {
     caseSummary,
     values: {
       code: params.code ?? null,
-      kind: isRemoval ? "decedent" : null,
+      kind: isRemoval ? "decedent" : "item",
       location: (isRemoval && caseSummary?.placeOfDeath) || null,
     },
     draftKey: `assignTag/${params.caseId ?? params.code}`,
@@ -78,17 +77,8 @@ const AssignTagScreen = ({ route: { params } }) => {
     getConfirmation: ({ code }) => `Tag ${formatTagCode(code)} assigned`,
   });
   const kind = useRecordFormValue(form, "kind");
-
-  const acceptCode = (code) => {
-    form.setValue("code", code);
-    setIsScanning(false);
-  };
-
-  if (isScanning) {
-    return (
-      <ScanStep hint="Scan the new tag" onCode={acceptCode} onClose={() => setIsScanning(false)} />
-    );
-  }
+  const { scanStep, startScan } = useCodeScan(form, "Scan the new tag");
+  if (scanStep) return scanStep;
 
   const locations = listLocations(organisation, caseSummary).filter(
     (location) => !isChecklistRequiredAt(organisation, { kind }, location),
@@ -96,9 +86,7 @@ const AssignTagScreen = ({ route: { params } }) => {
   // At a removal the place of death is the likely answer, so it comes first.
   const orderedLocations = [...new Set([form.storedValues.location, ...locations].filter(Boolean))];
   const renderInputs = {
-    code: (props) => (
-      <TagCodeField {...props} onScan={params.code ? undefined : () => setIsScanning(true)} />
-    ),
+    code: (props) => <TagCodeField {...props} onScan={params.code ? undefined : startScan} />,
     kind: (props) => <RadioChips {...props} options={props.field.options} />,
     location: (props) => <LocationField {...props} locations={orderedLocations} />,
   };

@@ -1,11 +1,9 @@
-import { useState } from "react";
-
 import { remainsRecord } from "../../../domain/custody/records";
 import CaseCaption from "../../components/custody/CaseCaption";
 import EntryFormPage from "../../components/custody/EntryFormPage";
 import LocationField from "../../components/custody/LocationField";
-import ScanStep from "../../components/custody/ScanStep";
 import TagCodeField from "../../components/custody/TagCodeField";
+import useCodeScan from "../../components/custody/useCodeScan";
 import useEntryForm from "../../components/custody/useEntryForm";
 import RecordFields from "../../components/form/RecordFields";
 import { useCase } from "../../hooks/useDocuments";
@@ -18,7 +16,6 @@ const ReceiveRemainsScreen = ({ route }) => {
   const { caseId } = route.params;
   const { locations } = useOrganisation();
   const caseSummary = useCase(caseId);
-  const [isScanning, setIsScanning] = useState(false);
   const form = useEntryForm({
     record: remainsRecord,
     caseSummary,
@@ -26,22 +23,10 @@ const ReceiveRemainsScreen = ({ route }) => {
     saveEntry: receiveRemains,
     getConfirmation: () => "Cremated remains received",
   });
-
-  const acceptCode = (code) => {
-    form.setValue("code", code);
-    setIsScanning(false);
-  };
+  const { scanStep, startScan } = useCodeScan(form, "Scan the new tag for the container");
 
   if (!caseSummary) return null;
-  if (isScanning) {
-    return (
-      <ScanStep
-        hint="Scan the new tag for the container"
-        onCode={acceptCode}
-        onClose={() => setIsScanning(false)}
-      />
-    );
-  }
+  if (scanStep) return scanStep;
   return (
     <EntryFormPage title="Cremated remains" form={form} saveLabel="Receive remains">
       <CaseCaption caseSummary={caseSummary} />
@@ -50,7 +35,7 @@ const ReceiveRemainsScreen = ({ route }) => {
         hasTitles={false}
         fieldNames={FIELD_NAMES}
         renderInputs={{
-          code: (props) => <TagCodeField {...props} onScan={() => setIsScanning(true)} />,
+          code: (props) => <TagCodeField {...props} onScan={startScan} />,
           location: (props) => <LocationField {...props} locations={locations} />,
         }}
       />

@@ -1,9 +1,8 @@
 import { getContactPath } from "../../../domain/family/contact";
+import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import EmptyState from "../../components/common/EmptyState";
-import HeaderBar from "../../components/common/HeaderBar";
 import ScrollPage from "../../components/common/ScrollPage";
 import ContactForm from "../../components/family/ContactForm";
-import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import { useDocument } from "../../hooks/useDocuments";
 
 const StoredContact = ({ caseId, contactId, onClose }) => {
@@ -27,15 +26,13 @@ const EditContactScreen = ({ navigation, route }) => {
   const { caseId, contactId } = route.params;
   const close = () => navigation.goBack();
   return (
-    <>
-      <HeaderBar title={contactId ? "Edit contact" : "New contact"} onClose={close} />
-      <ConnectionStrip />
+    <CaseFormFrame caseId={caseId} title={contactId ? "Edit contact" : "New contact"}>
       {contactId ? (
         <StoredContact caseId={caseId} contactId={contactId} onClose={close} />
       ) : (
         <ContactForm caseId={caseId} onClose={close} />
       )}
-    </>
+    </CaseFormFrame>
   );
 };
 

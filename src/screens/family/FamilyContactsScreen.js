@@ -1,10 +1,9 @@
 import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingAction from "../../components/common/FloatingAction";
-import HeaderBar from "../../components/common/HeaderBar";
 import ScrollPage from "../../components/common/ScrollPage";
 import ContactCard from "../../components/family/ContactCard";
-import ConnectionStrip from "../../components/sync/ConnectionStrip";
+import CaseScreenHeader from "../../components/overview/CaseScreenHeader";
 import { useContacts } from "../../hooks/useContacts";
 import { useIsCaseEditable } from "../../hooks/useIsCaseEditable";
 
@@ -16,8 +15,7 @@ const FamilyContactsScreen = ({ navigation, route }) => {
 
   return (
     <>
-      <HeaderBar title="Family contacts" onBack={() => navigation.goBack()} />
-      <ConnectionStrip />
+      <CaseScreenHeader caseId={caseId} title="Family contacts" />
       <CaseDetailLoader caseId={caseId} collection="family">
         <ScrollPage hasFloatingAction={isEditable}>
           {contacts?.length === 0 && (
