@@ -13,7 +13,7 @@ export const createSteps = (page) => {
     waitForRemoval: (text) => getText(text).waitFor({ state: "hidden" }),
     revealText: (text) => getText(text).scrollIntoViewIfNeeded(),
     openCase: async (name) => {
-      await fill("Search name or case number", name);
+      await page.getByPlaceholder("Search name or case number").fill(name);
       await press(new RegExp(name));
       await page.getByRole("tab", { name: "Overview" }).waitFor();
     },

@@ -1,55 +1,39 @@
 import { getTagPath } from "../../../domain/custody/tags.js";
+import { createSteps } from "../featureSteps.js";
 
-const createSteps = (page) => {
-  const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
-  return {
-    press,
-    waitForText: (text) => page.getByText(text).filter({ visible: true }).last().waitFor(),
-    fill: (label, text) => page.getByRole("textbox", { name: label }).fill(text),
-    scan: async (code) => {
-      await page.waitForFunction(() => globalThis.laurelDev.camera.isScannerMounted());
-      await page.evaluate((data) => {
-        const { camera } = globalThis.laurelDev;
-        camera.emitRead(data);
-        camera.emitRead(data);
-      }, code);
-    },
-  };
-};
-
-const captureScan = async ({ page, capture }, { press, scan, fill, waitForText }) => {
+const captureScan = async ({ page, capture }, { press, scanTag, fill, waitForText }) => {
   await press("Scan", "tab");
   await waitForText("Hold a tag inside the frame");
   await capture("custody-scan");
-  await scan("FH-00123");
+  await scanTag("FH-00123");
   await press("Preparation room", "radio");
   await capture("custody-scan-result");
-  await press(/^Close$/);
+  await press("Close");
   await press("Enter code");
   await fill("Tag code", "fh-00124");
   await capture("custody-enter-code");
   await press("Find tag");
   await waitForText("Description");
   await capture("custody-scan-item");
-  await press(/^Release$/);
+  await press("Release");
   await press("Record release");
   await capture("custody-release");
-  await press(/^Close$/);
-  await scan("FH-00119");
+  await press("Close");
+  await scanTag("FH-00119");
   await waitForText("Check in at…");
   await capture("custody-scan-long-name");
   await press("More");
   await page.getByRole("combobox", { name: "Check in at…" }).selectOption("Other…");
   await fill("Other location", "St. Brendan’s Church");
   await capture("custody-scan-other-location");
-  await press(/^Close$/);
-  await scan("FH-00108");
+  await press("Close");
+  await scanTag("FH-00108");
   await waitForText("Released to Annette Dubois");
   await capture("custody-scan-released");
-  await press(/^Close$/);
+  await press("Close");
 };
 
-const captureTracking = async ({ capture }, { press, scan, fill, waitForText }) => {
+const captureTracking = async ({ capture }, { press, scanTag, fill, waitForText }) => {
   await press("In our care");
   await waitForText("2 people named Greene");
   await capture("custody-in-our-care");
@@ -59,17 +43,17 @@ const captureTracking = async ({ capture }, { press, scan, fill, waitForText }) 
 
   await press("Verify identity");
   await capture("custody-verify");
-  await scan("FH-00119");
+  await scanTag("FH-00119");
   await waitForText("Not a match");
   await capture("custody-verify-mismatch");
   await press("Scan again");
-  await scan("FH-00123");
+  await scanTag("FH-00123");
   await waitForText(/^Match$/);
   await capture("custody-verify-match");
   await press("Done");
   await press("Print");
   await capture("custody-print");
-  await press(/^Close$/);
+  await press("Close");
 
   await press(/Transfer van to Cooler A/);
   await capture("custody-entry");
@@ -81,16 +65,16 @@ const captureTracking = async ({ capture }, { press, scan, fill, waitForText }) 
   await capture("custody-tracking-voided");
 };
 
-const captureCremation = async ({ capture }, { press, scan, waitForText }) => {
+const captureCremation = async ({ capture }, { press, scanTag, waitForText }) => {
   await press("Send to cremation");
   await waitForText("1. Identity");
   await capture("custody-cremation");
   await press("Scan the decedent’s tag");
-  await scan("FH-00117");
+  await scanTag("FH-00117");
   await press("Send to cremation");
   await capture("custody-cremation-errors");
   await press("Scan the decedent’s tag");
-  await scan("FH-00123");
+  await scanTag("FH-00123");
   await press("Removed", "radio");
   for (const name of [/Authorisation/, /Permit/, /Belongings/]) await press(name, "checkbox");
   await press("In-house", "radio");
@@ -101,17 +85,17 @@ const captureCremation = async ({ capture }, { press, scan, waitForText }) => {
   await press("Generate a code");
   await waitForText("The tag must show exactly this code.");
   await capture("custody-remains-code");
-  await press(/^Close$/);
+  await press("Close");
   await press("Back");
   await press("Back");
 };
 
 const captureConflict = async (
   { page, capture, setOffline, admin },
-  { press, scan, waitForText },
+  { press, scanTag, waitForText },
 ) => {
   await setOffline(true);
-  await scan("FH-00130");
+  await scanTag("FH-00130");
   await waitForText("This tag is not assigned");
   await capture("custody-scan-unknown");
   await press("Assign to case");
@@ -134,8 +118,8 @@ const captureConflict = async (
   await press("Use a new tag");
   await press("Generate a code");
   await capture("custody-conflict-new-tag");
-  await press(/^Close$/);
-  await press(/^Close$/);
+  await press("Close");
+  await press("Close");
   await capture("custody-scan-conflict");
 };
 

@@ -4,11 +4,10 @@ import { randomUUID } from "node:crypto";
 import { storeInboundMessage } from "../../../functions/src/portal/inboundMessage.js";
 import { createSteps } from "../featureSteps.js";
 
-const switchUser = async ({ signIn }, { press }, login) => {
+const signOut = async ({ press }) => {
   await press("Settings", "tab");
   await press("Sign out");
   await press("Sign out");
-  await signIn(login);
 };
 
 const takeFirstCall = async (context, steps) => {
@@ -52,7 +51,8 @@ const takeFirstCall = async (context, steps) => {
 const makeRemoval = async (context, steps) => {
   const { capture, setOffline } = context;
   const { press, fill, scanTag, waitForText } = steps;
-  await switchUser(context, steps, "luis");
+  await signOut(steps);
+  await context.signIn("luis");
   await press(/^Notifications/, "tab");
   await waitForText("Can you leave now?");
   await capture("day-03-notification");
@@ -72,21 +72,20 @@ const makeRemoval = async (context, steps) => {
 
   await press("Tracking", "tab");
   await press("Add to tracking");
-  await capture("day-07-add");
   await press("Scan tag");
   await scanTag("FH-00201");
   await fill("Item", "Steel watch");
   await press("Transfer van", "radio");
-  await capture("day-08-item");
+  await capture("day-07-item");
   await press("Assign tag");
   await press("Back");
   await press("Scan", "tab");
   await scanTag("FH-00200");
   await press("Cooler B", "radio");
-  await capture("day-09-scan");
+  await capture("day-08-scan");
   await press("Check in at Cooler B");
   await waitForText("Checked in at Cooler B");
-  await capture("day-10-checked-in");
+  await capture("day-09-checked-in");
   await setOffline(false);
   await press("Cases", "tab");
   await context.page.getByRole("button", { name: /^Sync: Everything/ }).waitFor();
@@ -108,23 +107,25 @@ const receiveFamilyMessage = async ({ firestore }) => {
 const makeArrangements = async (context, steps) => {
   const { capture, admin } = context;
   const { press, fill, waitForText, openCase } = steps;
-  await switchUser(context, steps, "owen");
+  await signOut(steps);
+  // Quick unlock is offered only at a first sign-in.
+  await context.submitSignIn("owen");
   await openCase("Brandvold");
   await press("Add Date of death");
   await fill("Date of death", new Date(Date.now() - 86_400_000).toISOString().slice(0, 10));
   await fill("Date of birth", "May 4, 1938");
   await press("Save");
   await waitForText(/^Active$/);
-  await capture("day-11-active");
+  await capture("day-10-active");
 
   await press(/^Service/);
   await press("Add service details");
   await fill("Location", "Chapel");
   await fill("Officiant", "Pastor Lund");
-  await capture("day-12-service-form");
+  await capture("day-11-service-form");
   await press("Save");
   await waitForText("Service notes");
-  await capture("day-13-service");
+  await capture("day-12-service");
 
   await press("Notes", "tab");
   await fill("New note", "Ingrid would like the watch back before the service.");
@@ -132,16 +133,16 @@ const makeArrangements = async (context, steps) => {
   await press("Tasks", "tab");
   await press("Done: Meet with the family", "checkbox");
   await waitForText("Task done");
-  await capture("day-14-tasks");
+  await capture("day-13-tasks");
 
   await receiveFamilyMessage(admin);
   await press("Family");
   await waitForText("fishing hat");
-  await capture("day-15-message");
+  await capture("day-14-message");
   await fill("Reply to the family", "Of course. Bring it on Tuesday.");
   await press("Send");
   await waitForText(/· Sent$/);
-  await capture("day-16-reply");
+  await capture("day-15-reply");
 };
 
 const releaseToFamily = async ({ press }, tagName) => {
@@ -162,32 +163,32 @@ const cremateAndClose = async ({ capture }, steps) => {
   for (const name of [/Authorisation/, /Permit/, /Belongings/]) await press(name, "checkbox");
   await press("Send to cremation");
   await waitForText("Receive cremated remains");
-  await capture("day-17-sent");
+  await capture("day-16-sent");
   await press("Receive cremated remains");
   await press("Generate a code");
   await fill("Disc number", "20431");
   await fill("Container", "Walnut urn");
   await press("Urn room", "radio");
-  await capture("day-18-remains");
+  await capture("day-17-remains");
   await press("Receive remains");
   await waitForText("Cremated remains received");
-  await capture("day-19-received");
+  await capture("day-18-received");
 
   await releaseToFamily(steps, /^Cremated remains ·/);
   await releaseToFamily(steps, /^Steel watch ·/);
   await waitForText("Steel watch released");
-  await capture("day-20-released");
+  await capture("day-19-released");
   await press("Overview", "tab");
   await press("Case actions");
   await press("Close case");
   await waitForText("Close this case?");
-  await capture("day-21-close");
+  await capture("day-20-close");
   await press("Close case");
   await waitForText(/^Closed$/);
-  await capture("day-22-closed");
+  await capture("day-21-closed");
   await press(/^History/);
   await waitForText(/^Today$/);
-  await capture("day-23-history");
+  await capture("day-22-history");
 };
 
 export default async (context) => {

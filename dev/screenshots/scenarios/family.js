@@ -4,6 +4,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { getTestPorts } from "../../environment.js";
 import { HOST } from "../../ports.js";
 import { OUTPUT_DIRECTORY } from "../capture.js";
+import { createSteps } from "../featureSteps.js";
 
 const captureStandIn = async (context, name) => {
   const page = await context.newPage();
@@ -16,11 +17,9 @@ const captureStandIn = async (context, name) => {
 };
 
 export default async ({ page, capture, signIn, setOffline, admin }) => {
-  const press = (name) => page.getByRole("button", { name, exact: true }).last().click();
-  const waitForText = (text) => page.getByText(text).last().waitFor();
+  const { press, openCase, waitForText } = createSteps(page);
   const openFamily = async (name) => {
-    await page.getByPlaceholder("Search name or case number").fill(name);
-    await press(new RegExp(`^${name}`));
+    await openCase(name);
     await press("Family");
   };
   const replyBox = page.getByLabel("Reply to the family");

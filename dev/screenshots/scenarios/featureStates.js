@@ -10,6 +10,8 @@ const ORG_ID = "alder-creek";
 const FIRESTORE_URL = /google\.firestore\.v1\.Firestore/;
 // It gets more than one page of notes, messages and history.
 const LONG_CASE = { id: "doris-greene", name: "Doris", documentCount: 34 };
+const MAX_SCROLL_COUNT = 30;
+const SCROLL_INTERVAL_MS = 200;
 const CASE_TABS = ["Overview", "Service Details", "Family", "Notes", "Tasks", "Tracking"];
 
 const applyChanges = ({ firestore }, authorId, changes, time = Date.now()) =>
@@ -57,6 +59,17 @@ const seedDocuments = async (admin) => {
   ]);
 };
 
+// A virtualised list draws its later rows only as it is scrolled.
+const scrollToText = async (page, text, deltaY) => {
+  const target = page.getByText(text).last();
+  await page.mouse.move(190, 500);
+  for (let index = 0; index < MAX_SCROLL_COUNT && !(await target.isVisible()); index += 1) {
+    await page.mouse.wheel(0, deltaY);
+    await page.waitForTimeout(SCROLL_INTERVAL_MS);
+  }
+  await target.evaluate((element) => element.scrollIntoView({ block: "center" }));
+};
+
 const captureTabs = async ({ capture }, { press }, state) => {
   for (const tab of CASE_TABS) {
     await press(tab, "tab");
@@ -66,16 +79,11 @@ const captureTabs = async ({ capture }, { press }, state) => {
 
 const captureOlderPages = async ({ page, capture, setOffline }, steps) => {
   const { press, openCase, waitForText } = steps;
-  const scrollTo = async (text, deltaY) => {
-    await page.mouse.move(190, 500);
-    while (!(await page.getByText(text).isVisible())) await page.mouse.wheel(0, deltaY);
-    await steps.revealText(text);
-  };
 
   await openCase(LONG_CASE.name);
   await press(/^History/);
   await waitForText(/^Today$/);
-  await scrollTo("Show older changes", 2000);
+  await scrollToText(page, "Show older changes", 2000);
   await capture("history-older");
   await setOffline(true);
   await press("Show older changes");
@@ -83,10 +91,10 @@ const captureOlderPages = async ({ page, capture, setOffline }, steps) => {
   await capture("history-older-offline");
   await press("Back");
   await press("Notes", "tab");
-  await scrollTo("Older notes need a connection", 2000);
+  await scrollToText(page, "Older notes need a connection", 2000);
   await capture("notes-older-offline");
   await press("Family", "tab");
-  await scrollTo("Older messages need a connection", -2000);
+  await scrollToText(page, "Older messages need a connection", -2000);
   await capture("family-older-offline");
 };
 
@@ -135,14 +143,14 @@ const captureUnfetchedCases = async (context, steps) => {
   await captureTabs(context, steps, "loading");
 };
 
-const captureTaskStates = async ({ capture, setOffline, admin }, steps) => {
+const captureTaskStates = async ({ page, capture, setOffline, admin }, steps) => {
   const { press, waitForText } = steps;
-  const deleteTask = (documentId) =>
-    applyChanges(admin, "dana", [{ mutationType: "deleteTask", caseId: null, documentId }]);
 
   await press("Tasks", "tab");
   await press(/^Polish the hearse/);
-  await deleteTask("deleted");
+  await applyChanges(admin, "dana", [
+    { mutationType: "deleteTask", caseId: null, documentId: "deleted" },
+  ]);
   await waitForText("This task has been deleted");
   await capture("tasks-edit-deleted");
   await press("Close");
@@ -162,11 +170,14 @@ const captureTaskStates = async ({ capture, setOffline, admin }, steps) => {
 
   await setOffline(true);
   await press(/^Wash the limousine/);
-  await steps.fill("Task", "Wash and fuel the limousine");
+  await press(/^Assigned to/);
+  await press(/^Grace Lindqvist/, "radio");
   await press("Save");
-  await deleteTask("refused");
+  await admin.firestore.doc(`organisations/${ORG_ID}/members/grace`).update({ isActive: false });
   await setOffline(false);
   await waitForText("A change was not accepted");
+  await press("All tasks", "tab");
+  await scrollToText(page, "Not saved", 400);
   await capture("tasks-not-saved");
 
   await press(/^Notifications/, "tab");

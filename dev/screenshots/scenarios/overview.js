@@ -1,17 +1,16 @@
+import { createSteps } from "../featureSteps.js";
+
 const LONG_NAME = {
   firstName: "María Guadalupe",
   lastName: "de la Cruz-Ng Fernández-Villaseñor",
 };
 
 export default async ({ page, capture, signIn, setOffline, admin }) => {
-  const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
-  const reveal = (text) => page.getByText(text).last().scrollIntoViewIfNeeded();
-  const openCase = async (name) => {
-    await page.getByPlaceholder("Search name or case number").fill(name);
-    await press(new RegExp(name));
-    await page.getByText("Vitals worksheet").waitFor();
+  const { press, revealText, waitForText, openCase } = createSteps(page);
+  const openOverview = async (name) => {
+    await openCase(name);
+    await waitForText("Vitals worksheet");
   };
-  const goBack = () => press(/^Back$/);
 
   await admin.firestore.doc("cases/maria-guadalupe-de-la-cruz-ng").update({
     ...LONG_NAME,
@@ -23,9 +22,9 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   });
   await signIn();
 
-  await openCase("Margaret");
+  await openOverview("Margaret");
   await capture("overview");
-  await reveal("Who changed what, and when");
+  await revealText("Who changed what, and when");
   await capture("overview-end");
   await press(/^History/);
   await page.getByText("Identity check").waitFor();
@@ -35,7 +34,7 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await page.getByText("Demographics").last().waitFor();
   await page.mouse.wheel(0, 9000);
   await capture("history-end");
-  await goBack();
+  await press("Back");
   await press("Add Father’s name");
   await page.getByText("Marriage and parents").waitFor();
   await capture("overview-missing-item");
@@ -47,11 +46,11 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await press(/^Claire/, "radio");
   await press("Save");
   await page.getByText("Informant · Daughter").waitFor();
-  await goBack();
+  await press("Back");
 
-  await openCase("Ruth");
+  await openOverview("Ruth");
   await capture("overview-first-call");
-  await reveal("Next tasks");
+  await revealText("Next tasks");
   await capture("overview-certificate");
   await press(/^First call and care/);
   await page.getByText("Care alerts").waitFor();
@@ -59,30 +58,30 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await press("Edit Care alerts");
   await capture("first-call-edit");
   await press("Close");
-  await goBack();
-  await goBack();
+  await press("Back");
+  await press("Back");
 
   for (const [name, state] of [
     ["Guadalupe", "long"],
     ["Vivian", "pre-need"],
     ["Raymond", "closed"],
   ]) {
-    await openCase(name);
+    await openOverview(name);
     await capture(`overview-${state}`);
-    await goBack();
+    await press("Back");
   }
 
   await admin.firestore.recursiveDelete(
     admin.firestore.collection("cases/doris-greene/auditEvents"),
   );
-  await openCase("Doris");
+  await openOverview("Doris");
   await press(/^History/);
   await page.getByText("No changes recorded yet").waitFor();
   await capture("history-empty");
-  await goBack();
-  await goBack();
+  await press("Back");
+  await press("Back");
 
-  await openCase("Samuel");
+  await openOverview("Samuel");
   await setOffline(true);
   await press(/^History/);
   await page.getByText("History needs a connection").waitFor();

@@ -1,7 +1,8 @@
 import { swipeLeft } from "../../../tests/browser/support/swipeLeft.js";
+import { createSteps } from "../featureSteps.js";
 
 export default async ({ page, capture, signIn, setOffline }) => {
-  const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
+  const { press } = createSteps(page);
 
   await signIn("dana");
   await page.getByText("Alder Creek Funeral Home").click();
@@ -24,12 +25,12 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await page.getByText("Enter what needs to be done").waitFor();
   await press("Tomorrow", "checkbox");
   await capture("tasks-new-error");
-  await press("Case");
+  await press(/^Case/);
   await capture("tasks-new-case");
   await page.getByText("María Guadalupe de la Cruz-Ng").last().click();
-  await press("Assigned to");
+  await press(/^Assigned to/);
   await capture("tasks-new-assignee");
-  await press("Priya Raman", "radio");
+  await press(/^Priya Raman/, "radio");
   await page.getByLabel("Task", { exact: true }).fill("Confirm the interpreter for the visitation");
   await press("Add task");
 

@@ -16,6 +16,7 @@ const StoredContact = ({ caseId, contactId, onClose }) => {
         tone="neutral"
         icon="account-remove-outline"
         title="This contact has been removed"
+        action={{ label: "Go back", onPress: onClose }}
       />
     </ScrollPage>
   );

@@ -47,7 +47,6 @@ const OverviewTab = ({ navigation, route }) => {
       <ScrollPage>
         <CareAlertBanners caseSummary={caseSummary} onEdit={isEditable ? editAlert : undefined} />
         {isAwaitingRemoval && intake && <FirstCallCard caseId={caseId} intake={intake} />}
-        {caseSummary.status === "draft" && !isPreNeed && <DraftCard caseSummary={caseSummary} />}
         <Card hasRows>
           {(decedentTag || isUntagged) && (
             <WhereaboutsRow
@@ -59,6 +58,7 @@ const OverviewTab = ({ navigation, route }) => {
           <ServiceRow caseSummary={caseSummary} />
           <InformantRow caseId={caseId} />
         </Card>
+        {caseSummary.status === "draft" && !isPreNeed && <DraftCard caseSummary={caseSummary} />}
         <CertificateCard {...records} isPreNeed={isPreNeed} />
         <NextTasksCard caseId={caseId} />
         <LatestNoteCard caseId={caseId} />

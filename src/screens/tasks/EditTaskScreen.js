@@ -15,7 +15,11 @@ const NOT_CACHED = {
   title: "This task is not on this phone",
   message: "It has not arrived yet, or it was completed some time ago.",
 };
-const DELETED = { icon: "trash-can-outline", title: "This task has been deleted" };
+const DELETED = {
+  icon: "trash-can-outline",
+  title: "This task has been deleted",
+  message: "There is nothing more to do for it.",
+};
 const CASE_CLOSED = {
   icon: "lock-outline",
   title: "This case is closed",
@@ -36,7 +40,11 @@ const StoredTask = ({ taskId, caseId, onClose }) => {
   const unavailableState = getUnavailableState(task, caseSummary);
   return unavailableState ? (
     <ScrollPage>
-      <EmptyState tone="neutral" {...unavailableState} />
+      <EmptyState
+        tone="neutral"
+        action={{ label: "Go back", onPress: onClose }}
+        {...unavailableState}
+      />
     </ScrollPage>
   ) : (
     <EditTaskForm key={task.path} task={task} caseSummary={caseSummary} onClose={onClose} />
