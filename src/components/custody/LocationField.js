@@ -8,8 +8,8 @@ import AppText from "../common/AppText";
 import ChoiceChip from "../common/ChoiceChip";
 import FieldFrame from "../common/FieldFrame";
 import PickerField from "../common/PickerField";
+import RadioChips from "../common/RadioChips";
 import TextField from "../common/TextField";
-import RadioChips from "./RadioChips";
 
 const OTHER = "Other…";
 const SHEET_PADDING = 20;

@@ -1,10 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-
 import { formatPersonName } from "../../../domain/personName";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { showToast } from "../common/showToast";
+import { useCloseScreen } from "../form/useCloseScreen";
 
 /**
  * A record form that starts from `values` and saves through `saveEntry(session, caseSummary,
@@ -12,7 +11,7 @@ import { showToast } from "../common/showToast";
  */
 const useEntryForm = ({ caseSummary, saveEntry, getConfirmation, ...formOptions }) => {
   const session = useSession();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return useRecordForm({
     ...formOptions,
     context: useRecordContext(),
@@ -23,7 +22,7 @@ const useEntryForm = ({ caseSummary, saveEntry, getConfirmation, ...formOptions 
         title: getConfirmation(values),
         message: formatPersonName(caseSummary),
       });
-      navigation.goBack();
+      closeScreen();
     },
   });
 };

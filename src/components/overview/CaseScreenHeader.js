@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { formatPersonName } from "../../../domain/personName";
-import { MAX_COMPACT_FONT_SCALE } from "../../constants/theme";
 import { useCase } from "../../hooks/useDocuments";
-import AppText from "../common/AppText";
 import HeaderBar from "../common/HeaderBar";
 import ConnectionStrip from "../sync/ConnectionStrip";
 
@@ -13,16 +11,11 @@ const CaseScreenHeader = ({ caseId, title }) => {
   const caseSummary = useCase(caseId);
   return (
     <>
-      <HeaderBar title={title} onBack={navigation.goBack}>
-        <AppText
-          color="onHeaderSecondary"
-          isCentered
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {caseSummary && formatPersonName(caseSummary)}
-        </AppText>
-      </HeaderBar>
+      <HeaderBar
+        title={title}
+        subtitle={caseSummary && formatPersonName(caseSummary)}
+        onBack={navigation.goBack}
+      />
       <ConnectionStrip />
     </>
   );

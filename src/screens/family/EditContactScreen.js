@@ -3,6 +3,7 @@ import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import EmptyState from "../../components/common/EmptyState";
 import ScrollPage from "../../components/common/ScrollPage";
 import ContactForm from "../../components/family/ContactForm";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
 import { useDocument } from "../../hooks/useDocuments";
 
 const StoredContact = ({ caseId, contactId, onClose }) => {
@@ -23,15 +24,15 @@ const StoredContact = ({ caseId, contactId, onClose }) => {
 };
 
 /** Without `contactId` it adds a contact. */
-const EditContactScreen = ({ navigation, route }) => {
+const EditContactScreen = ({ route }) => {
   const { caseId, contactId } = route.params;
-  const close = () => navigation.goBack();
+  const closeScreen = useCloseScreen();
   return (
     <CaseFormFrame caseId={caseId} title={contactId ? "Edit contact" : "New contact"}>
       {contactId ? (
-        <StoredContact caseId={caseId} contactId={contactId} onClose={close} />
+        <StoredContact caseId={caseId} contactId={contactId} onClose={closeScreen} />
       ) : (
-        <ContactForm caseId={caseId} onClose={close} />
+        <ContactForm caseId={caseId} onClose={closeScreen} />
       )}
     </CaseFormFrame>
   );

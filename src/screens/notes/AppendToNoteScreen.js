@@ -3,6 +3,7 @@ import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import Card from "../../components/common/Card";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
 import { MENTION_INPUTS } from "../../components/mentions/mentionInputs";
 import NoteBody from "../../components/notes/NoteBody";
 import SharedNoteNotice from "../../components/notes/SharedNoteNotice";
@@ -35,12 +36,13 @@ const AppendForm = ({ note, onSaved }) => {
   );
 };
 
-const AppendToNoteScreen = ({ navigation, route }) => {
+const AppendToNoteScreen = ({ route }) => {
   const { caseId, noteId } = route.params;
+  const closeScreen = useCloseScreen();
   const note = useDocument(getNotePath(caseId, noteId));
   return (
     <CaseFormFrame caseId={caseId} title="Add to note">
-      {note && <AppendForm note={note} onSaved={navigation.goBack} />}
+      {note && <AppendForm note={note} onSaved={closeScreen} />}
     </CaseFormFrame>
   );
 };

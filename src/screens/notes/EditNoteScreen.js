@@ -2,6 +2,7 @@ import { getNotePath, noteRecord } from "../../../domain/note";
 import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
 import { MENTION_INPUTS } from "../../components/mentions/mentionInputs";
 import SharedNoteNotice from "../../components/notes/SharedNoteNotice";
 import { useDocument } from "../../hooks/useDocuments";
@@ -31,12 +32,13 @@ const EditNoteForm = ({ note, onSaved }) => {
   );
 };
 
-const EditNoteScreen = ({ navigation, route }) => {
+const EditNoteScreen = ({ route }) => {
   const { caseId, noteId } = route.params;
+  const closeScreen = useCloseScreen();
   const note = useDocument(getNotePath(caseId, noteId));
   return (
     <CaseFormFrame caseId={caseId} title="Edit note">
-      {note && <EditNoteForm note={note} onSaved={navigation.goBack} />}
+      {note && <EditNoteForm note={note} onSaved={closeScreen} />}
     </CaseFormFrame>
   );
 };

@@ -1,5 +1,4 @@
 import { coworkerTagRecord } from "../../../domain/note";
-import { formatPersonName } from "../../../domain/personName";
 import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import AlertBanner from "../../components/common/AlertBanner";
 import RecordFields from "../../components/form/RecordFields";
@@ -41,7 +40,6 @@ const TagForm = ({ caseSummary }) => {
       <AlertBanner
         tone="primary"
         icon="account-arrow-right-outline"
-        title={formatPersonName(caseSummary)}
         message="Those you tag are notified, and your message joins the team’s notes on this case."
       />
       <RecordFields form={form} renderInputs={MENTION_INPUTS} />

@@ -3,6 +3,7 @@ import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
 import CaseFormFrame from "../../components/caseDetail/CaseFormFrame";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
 import { MENTION_INPUTS } from "../../components/mentions/mentionInputs";
 import { useCaseRecord } from "../../hooks/useDocuments";
 import { useOrganisation } from "../../hooks/useOrganisation";
@@ -33,19 +34,15 @@ const ServiceForm = ({ caseId, service, focusField, onSaved }) => {
   );
 };
 
-const EditServiceScreen = ({ navigation, route }) => {
+const EditServiceScreen = ({ route }) => {
   const { caseId, field } = route.params;
+  const closeScreen = useCloseScreen();
   const service = useCaseRecord(caseId, "service");
   return (
     <CaseFormFrame caseId={caseId} title="Edit service details">
       <CaseDetailLoader caseId={caseId} collection="service">
         {service !== undefined && (
-          <ServiceForm
-            caseId={caseId}
-            service={service}
-            focusField={field}
-            onSaved={navigation.goBack}
-          />
+          <ServiceForm caseId={caseId} service={service} focusField={field} onSaved={closeScreen} />
         )}
       </CaseDetailLoader>
     </CaseFormFrame>

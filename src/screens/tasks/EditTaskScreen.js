@@ -4,6 +4,7 @@ import EmptyState from "../../components/common/EmptyState";
 import HeaderBar from "../../components/common/HeaderBar";
 import ScrollPage from "../../components/common/ScrollPage";
 import SkeletonPage from "../../components/common/SkeletonPage";
+import { useCloseScreen } from "../../components/form/useCloseScreen";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import EditTaskForm from "../../components/tasks/EditTaskForm";
 import NewTaskForm from "../../components/tasks/NewTaskForm";
@@ -52,17 +53,17 @@ const StoredTask = ({ taskId, caseId, onClose }) => {
 };
 
 /** Without `taskId` it creates a task. Without `caseId` the task is a general one. */
-const EditTaskScreen = ({ navigation, route }) => {
+const EditTaskScreen = ({ route }) => {
   const { taskId, caseId = null } = route.params ?? {};
-  const close = () => navigation.goBack();
+  const closeScreen = useCloseScreen();
   return (
     <>
-      <HeaderBar title={taskId ? "Edit task" : "New task"} onClose={close} />
+      <HeaderBar title={taskId ? "Edit task" : "New task"} onClose={closeScreen} />
       <ConnectionStrip />
       {taskId ? (
-        <StoredTask taskId={taskId} caseId={caseId} onClose={close} />
+        <StoredTask taskId={taskId} caseId={caseId} onClose={closeScreen} />
       ) : (
-        <NewTaskForm caseId={caseId} onClose={close} />
+        <NewTaskForm caseId={caseId} onClose={closeScreen} />
       )}
     </>
   );
