@@ -4,6 +4,7 @@ import { getReactNativePersistence } from "firebase/auth";
 import App from "../../App";
 import { createFakeCamera } from "../../dev/fakes/camera";
 import FakeDatePicker from "../../dev/fakes/FakeDatePicker";
+import { createAccountStore } from "../../src/services/account/accountStore";
 import { createDevice } from "./device";
 
 const openPhones = new Set();
@@ -83,12 +84,20 @@ export const submitSignInForm = async ({ email, password }) => {
   await pressButton("Sign in");
 };
 
+// signIn.test.js covers the screens. Rendering them again for every test would double its time.
+const signInWithoutScreens = async (phone, user) => {
+  const account = createAccountStore(phone);
+  await account.start();
+  await account.actions.submitPassword(user);
+  await account.state.getSnapshot().quickUnlock.declineSetUp();
+  await account.close();
+};
+
 /** A new phone on which `user`, who has one organisation, has reached the case list. */
 export const launchSignedIn = async (user) => {
   const phone = await createPhone();
+  await signInWithoutScreens(phone, user);
   phone.launch();
-  await submitSignInForm(user);
-  await pressButton("Not now");
   await screen.findByRole("button", { name: "New case" });
   return phone;
 };

@@ -3,6 +3,7 @@ import net from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createFirebaseConfig, getTestPorts } from "../../dev/environment.js";
 import { HOST } from "../../dev/ports.js";
+import { trackListenerSessions } from "./listenerSessions.js";
 
 const SERVICES = ["auth", "firestore", "functions"];
 const HTTP_REQUEST_LINE = /^[A-Z]+ \S+ HTTP\/1\.1\r\n/;
@@ -15,6 +16,7 @@ const MUTATION_MARKER = '"mutationType"';
 export async function createNetworkProxy(targetPorts = getTestPorts()) {
   const sockets = new Set();
   const events = new EventEmitter();
+  const listenerSessions = trackListenerSessions(targetPorts.firestore);
   let state = "connected";
   let oneWayLatencyMs = 0;
   let requestCount = 0;
@@ -61,7 +63,9 @@ export async function createNetworkProxy(targetPorts = getTestPorts()) {
         hasSentMutations = true;
         events.emit("mutationRequest");
       }
-      if (!HTTP_REQUEST_LINE.test(chunk.toString("latin1"))) return true;
+      const text = chunk.toString("latin1");
+      if (!HTTP_REQUEST_LINE.test(text)) return true;
+      listenerSessions.recordRequest(text);
       requestCount += 1;
       if (service === "functions" && shouldDropResponse && state === "connected") {
         shouldDropResponse = false;
@@ -135,7 +139,7 @@ export async function createNetworkProxy(targetPorts = getTestPorts()) {
     async close() {
       const closed = listeners.map((listener) => once(listener.close(), "close"));
       destroySockets();
-      await Promise.all(closed);
+      await Promise.all([...closed, listenerSessions.terminateAll()]);
     },
   };
 }

@@ -4,6 +4,7 @@ import { chromium } from "playwright-core";
 import { getChromiumPath } from "../../../dev/cli/prerequisites.js";
 import { getTestPorts } from "../../../dev/environment.js";
 import { HOST } from "../../../dev/ports.js";
+import { trackListenerSessions } from "../../support/listenerSessions.js";
 import { PREVIEW_DIRECTORY } from "./previewBuild.js";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -30,7 +31,7 @@ function servePreviewFile(route) {
 
 /**
  * Launches Chromium. Each `openDevice` call gives a phone with its own storage and the app open:
- * `{ context, page, errors, setOffline }`, where `errors` collects console errors and exceptions.
+ * `{ context, page, errors, close, setOffline }`, where `errors` collects console errors and exceptions.
  */
 export async function launchBrowser() {
   const browser = await chromium.launch({
@@ -56,6 +57,13 @@ export async function launchBrowser() {
     // Served from disk and not over the network, so the app relaunches offline as on a phone.
     await context.route(`${origin}/**`, servePreviewFile);
 
+    const listenerSessions = trackListenerSessions(getTestPorts().firestore);
+    context.on("request", (request) => listenerSessions.recordRequest(request.url()));
+    const close = async () => {
+      await context.close();
+      await listenerSessions.terminateAll();
+    };
+
     const page = await context.newPage();
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.stack || error.message));
@@ -63,7 +71,13 @@ export async function launchBrowser() {
       if (message.type() === "error") errors.push(message.text());
     });
     await page.goto(origin);
-    return { context, page, errors, setOffline: (isOffline) => context.setOffline(isOffline) };
+    return {
+      context,
+      page,
+      errors,
+      close,
+      setOffline: (isOffline) => context.setOffline(isOffline),
+    };
   }
 
   return { openDevice, close: () => browser.close() };

@@ -10,7 +10,7 @@ beforeAll(async () => {
   browser = await launchBrowser();
 });
 
-afterEach(() => Promise.all(devices.splice(0).map(({ context }) => context.close())));
+afterEach(() => Promise.all(devices.splice(0).map(({ close }) => close())));
 
 afterAll(() => browser?.close());
 

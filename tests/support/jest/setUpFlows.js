@@ -10,6 +10,9 @@ for (const name of ["firebase-admin/app", "firebase-admin/auth", "firebase-admin
   jest.doMock(name, () => globalThis.nodeRuntime.require(name));
 }
 
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // A function's first call starts a worker process in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
 

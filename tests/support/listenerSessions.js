@@ -1,0 +1,25 @@
+import { HOST } from "../../dev/ports.js";
+
+const SESSION_URL = /\/google\.firestore\.v1\.Firestore\/Listen\/channel\?\S*\bSID=[^&\s]+/;
+
+/**
+ * The Firestore emulator never times out a client that vanishes. It goes on running that client's
+ * queries after every commit, so each finished test would slow down all later ones.
+ */
+export const trackListenerSessions = (firestorePort) => {
+  const sessionUrls = new Set();
+  return {
+    /** `text` is a URL, or the start of an HTTP request. */
+    recordRequest: (text) => {
+      const sessionUrl = text.match(SESSION_URL)?.[0];
+      if (sessionUrl) sessionUrls.add(sessionUrl.replace(/&RID=[^&]+/, ""));
+    },
+    terminateAll: async () => {
+      for (const sessionUrl of sessionUrls) {
+        const url = `http://${HOST}:${firestorePort}${sessionUrl}&RID=0&TYPE=terminate`;
+        // A session that its client ended gets status 400, which is as good.
+        await (await fetch(url)).text();
+      }
+    },
+  };
+};
