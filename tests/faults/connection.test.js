@@ -3,28 +3,26 @@ import { REQUEST_TIMEOUT_MS } from "../../src/sync/transports.js";
 import { waitUntilSent } from "../support/session.js";
 import { createSyncedPhone, waitForSyncError } from "./support/phone.js";
 
-let phone;
+let phone, timers;
 
 beforeEach(async () => {
   phone = await createSyncedPhone();
+  timers = jest.spyOn(globalThis, "setTimeout").mock;
 });
 
 afterEach(async () => {
-  jest.restoreAllMocks();
   await phone.close();
+  // The SDK leaves the timeout of a failed request running, which would keep Jest from exiting.
+  for (const { value } of timers.results) clearTimeout(value);
+  jest.restoreAllMocks();
 });
 
-/** Returns a function that fires the request timeouts set since, without the wait. */
-const captureRequestTimeouts = () => {
-  const { calls } = jest.spyOn(globalThis, "setTimeout").mock;
-  return () => {
-    for (const [callback, delayMs] of calls) if (delayMs === REQUEST_TIMEOUT_MS) callback();
-  };
+const fireRequestTimeouts = () => {
+  for (const [callback, delayMs] of timers.calls) if (delayMs === REQUEST_TIMEOUT_MS) callback();
 };
 
 test("a save on a connection that hangs times out, and then arrives once", async () => {
   const { session, device } = phone;
-  const fireRequestTimeouts = captureRequestTimeouts();
   const hang = device.network.hangAtMutationResponse();
   await phone.saveNote("Family called");
   await hang;
