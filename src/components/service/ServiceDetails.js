@@ -14,10 +14,13 @@ const formatServiceTime = (serviceAt, timeZone) =>
     .filter(Boolean)
     .join(" ");
 
-const ServiceDetails = ({ service, onEditNotes }) => {
+/** `onEdit(fieldName)` opens the form. It is absent when the case is read-only. */
+const ServiceDetails = ({ service, onEdit }) => {
   const { serviceAt, location, officiant, notes, mentions } = service;
   const { timeZone } = useOrganisation();
   const { openDirections } = useLinkActions();
+  const getBlankRowAction = (fieldName) =>
+    onEdit && !service[fieldName] ? () => onEdit(fieldName) : undefined;
 
   return (
     <>
@@ -25,16 +28,19 @@ const ServiceDetails = ({ service, onEditNotes }) => {
         <DetailRow
           icon="calendar-outline"
           label="Date"
+          onPress={getBlankRowAction("serviceAt")}
           value={serviceAt && formatZoned(serviceAt, timeZone, "EEEE, MMMM d, yyyy")}
         />
         <DetailRow
           icon="clock-outline"
           label="Time"
+          onPress={getBlankRowAction("serviceAt")}
           value={serviceAt && formatServiceTime(serviceAt, timeZone)}
         />
         <DetailRow
           icon="map-marker-outline"
           label="Location"
+          onPress={getBlankRowAction("location")}
           value={location}
           trailing={
             Boolean(location) && (
@@ -46,12 +52,21 @@ const ServiceDetails = ({ service, onEditNotes }) => {
             )
           }
         />
-        <DetailRow icon="account-tie-outline" label="Officiant" value={officiant} />
+        <DetailRow
+          icon="account-tie-outline"
+          label="Officiant"
+          onPress={getBlankRowAction("officiant")}
+          value={officiant}
+        />
       </Card>
       <Card
         title="Service notes"
         action={
-          onEditNotes && { label: "Edit", "aria-label": "Edit service notes", onPress: onEditNotes }
+          onEdit && {
+            label: "Edit",
+            "aria-label": "Edit service notes",
+            onPress: () => onEdit("notes"),
+          }
         }
       >
         {notes ? (

@@ -30,8 +30,11 @@ const toListItems = (groups) =>
 
 const formatSubject = ({ caseId, caseName }) => (caseId ? caseName : "General");
 
-const formatAssignee = ({ assigneeId }, members) =>
-  assigneeId ? getMemberName(members, assigneeId) : "Unassigned";
+// A task that nobody had taken is credited to whoever completed it.
+const formatAssignee = ({ assigneeId, completedBy }, members) => {
+  const userId = assigneeId ?? completedBy;
+  return userId ? getMemberName(members, userId) : "Unassigned";
+};
 
 const formatTaskDate = (task, now, timeZone) => {
   if (isTaskDone(task)) {

@@ -32,7 +32,7 @@ const ServiceTab = ({ navigation, route }) => {
       {service === null && <NoServiceState onAdd={isEditable && (() => openForm())} />}
       {service && (
         <ScrollPage hasFloatingAction={isEditable}>
-          <ServiceDetails service={service} onEditNotes={isEditable && (() => openForm("notes"))} />
+          <ServiceDetails service={service} onEdit={isEditable ? openForm : undefined} />
         </ScrollPage>
       )}
       {service && isEditable && (
