@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
+import DayGroupedList from "../../src/components/lists/DayGroupedList";
 import { pressButton } from "../support/app";
 import { createTeam } from "../support/mutations";
 import { createRecordEdit, launchOnOverview } from "./pages/overview";
@@ -11,7 +11,7 @@ let team, caseId;
 const openHistory = () => pressButton(/^History/);
 
 // The list mounts only the rows in view.
-const listShownEvents = () => screen.UNSAFE_getAllByType(FlashList).at(-1).props.data;
+const listShownEvents = () => screen.UNSAFE_getAllByType(DayGroupedList).at(-1).props.documents;
 
 /** Sets the occupation to "Job `first`" and so on up to "Job `last`", one event each. */
 const changeOccupations = (first, last) => {
@@ -81,7 +81,7 @@ test("History opened offline loads when the connection returns", async () => {
   expect(await screen.findByText("Place of death: Mercy Hospice")).toBeOnTheScreen();
 });
 
-test("earlier changes are loaded on request", async () => {
+test("older changes are loaded on request", async () => {
   await changeOccupations(1, 31);
   await launchOnOverview(team.director);
   await openHistory();
@@ -92,7 +92,7 @@ test("earlier changes are loaded on request", async () => {
   expect(listShownEvents()).toHaveLength(32);
 });
 
-test("more than a page of new changes leaves no gap above the earlier ones", async () => {
+test("more than a page of new changes leaves no gap above the older ones", async () => {
   await changeOccupations(1, 31);
   await launchOnOverview(team.director);
   await openHistory();
@@ -103,6 +103,6 @@ test("more than a page of new changes leaves no gap above the earlier ones", asy
 
   const twoNewestPages = Array.from({ length: 60 }, (_, index) => `Job ${66 - index}`);
   await waitFor(() =>
-    expect(listShownEvents().map(({ event }) => event.changes[0].to)).toEqual(twoNewestPages),
+    expect(listShownEvents().map((event) => event.changes[0].to)).toEqual(twoNewestPages),
   );
 });

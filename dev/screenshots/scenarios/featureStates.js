@@ -53,7 +53,6 @@ const seedDocuments = async (admin) => {
   }
   await applyChanges(admin, "dana", [
     createOwnTask("deleted", "Polish the hearse"),
-    createOwnTask("refused", "Wash the limousine"),
     createOwnTask("uncached", "Renew the van’s permit"),
     createOwnTask("closing", "Return the photographs", "arthur-lindqvist"),
   ]);
@@ -169,16 +168,22 @@ const captureTaskStates = async ({ page, capture, setOffline, admin }, steps) =>
   await press("Close");
 
   await setOffline(true);
-  await press(/^Wash the limousine/);
+  await press("New task");
+  await steps.fill("Task", "Wash the limousine");
+  await press("Today", "checkbox");
   await press(/^Assigned to/);
   await press(/^Grace Lindqvist/, "radio");
-  await press("Save");
+  await press("Add task");
   await admin.firestore.doc(`organisations/${ORG_ID}/members/grace`).update({ isActive: false });
   await setOffline(false);
-  await waitForText("A change was not accepted");
+  await waitForText("Change not accepted");
   await press("All tasks", "tab");
   await scrollToText(page, "Not saved", 400);
   await capture("tasks-not-saved");
+  await press(/^Wash the limousine/);
+  await waitForText("This task was not accepted");
+  await capture("tasks-edit-not-saved");
+  await press("Close");
 
   await press(/^Notifications/, "tab");
   await press(/Renew the van’s permit/);
