@@ -5,11 +5,12 @@ import { replaceRows } from "./replaceRows.js";
 const toIndexRow = (caseSummary) => {
   const { firstName, middleName, lastName, suffix, caseNumber, dod } = caseSummary;
   const searchedParts = [firstName, middleName, lastName, suffix, caseNumber].filter(Boolean);
-  const createdTime = new Date(caseSummary.createdAt).toISOString();
+  // The office system can write a case directly, and one incomplete case must not stop the sync.
+  const createdTime = new Date(caseSummary.createdAt ?? caseSummary.updatedAt).toISOString();
   return {
     id: caseSummary.id,
     org_id: caseSummary.orgId,
-    status: caseSummary.status,
+    status: caseSummary.status ?? "draft",
     case_type: caseSummary.caseType ?? null,
     last_name: getNameKey(lastName),
     first_name: getNameKey(firstName),

@@ -24,3 +24,10 @@ export const writeMarkers = (transaction, markers) =>
   );
 
 export const writeMarker = (transaction, marker) => writeMarkers(transaction, [marker]);
+
+/** Whether the phone holds the case's documents in `collection`, and whether older pages remain. */
+export const readDetailState = async (executor, caseId, collection) => {
+  const marker = await readMarker(executor, getCaseDetailMarkerKey(caseId, collection));
+  const isLoaded = Boolean(marker ?? (await readMarker(executor, getLocalCaseMarkerKey(caseId))));
+  return { isLoaded, hasOlderPage: Boolean(marker?.nextPosition) };
+};

@@ -5,6 +5,7 @@ import { COLLECTIONS, PREFETCHED_COLLECTIONS } from "../../domain/collections.js
 import { decodeSnapshot } from "../../domain/firestoreCodec.js";
 import {
   getCaseDetailMarkerKey,
+  readDetailState,
   readMarker,
   SYNC_MARKERS,
   writeMarkers,
@@ -64,8 +65,8 @@ const commitResponses = (context, responses) =>
   commitInScope(context, (transaction) => storeResponses(transaction, context.orgId, responses));
 
 export const loadCaseDetails = async (context, caseId, collection) => {
-  const marker = await readMarker(context.database, getCaseDetailMarkerKey(caseId, collection));
-  if (marker && !COLLECTIONS[collection].isOnDemand) return;
+  const { isLoaded } = await readDetailState(context.database, caseId, collection);
+  if (isLoaded && !COLLECTIONS[collection].isOnDemand) return;
   await commitResponses(
     context,
     await Promise.all(startFirstFetches(context, collection, [caseId])),

@@ -54,6 +54,7 @@ const applyEntry = async (store, { mutation, state, result }) => {
     await applyToStore(store, mutation, "failed");
   } else if (result.conflicts) {
     const remainingChange = resolveFieldConflicts(mutation, result.conflicts, []);
+    if (Object.keys(remainingChange.changedFields).length === 0) return;
     await applyToStore(store, { ...mutation, ...remainingChange }, "waiting");
   }
 };
