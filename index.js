@@ -1,4 +1,3 @@
-import "./src/adapters/intlPolyfills";
 import { registerRootComponent } from "expo";
 import App from "./App";
 import { createAdapters } from "./src/adapters";

@@ -6,7 +6,6 @@ const SOURCE_FILE = ".*\\.(m?js|jsx|tsx?)$";
 
 // Prefixes of package names. A package in neither list is CommonJS and loads untransformed.
 const ES_MODULE_PACKAGES = [
-  "@formatjs/",
   "@noble/",
   "@react-navigation/",
   "@shopify/flash-list/",

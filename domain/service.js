@@ -1,15 +1,15 @@
-import { tzName, tzOffset } from "@date-fns/tz";
+import { format } from "date-fns/format";
 
 import { createMentionFields } from "./mentionFields.js";
 import { defineRecord } from "./records/defineRecord.js";
 import { createDateTimeField, createNameField, createTextField } from "./records/fields.js";
+import { formatZoned, getZonedTime } from "./zonedTime.js";
 
-/** Returns a name such as "Central Standard Time", or null when the phone's clock agrees. */
-export const getDifferingZoneName = (epochMs, timeZone) => {
-  const phoneOffsetMinutes = -new Date(epochMs).getTimezoneOffset();
-  if (tzOffset(timeZone, new Date(epochMs)) === phoneOffsetMinutes) return null;
-  return tzName(timeZone, new Date(epochMs));
-};
+/** Returns a name such as "CST", or null when the phone's clock agrees. */
+export const getDifferingZoneName = (epochMs, timeZone) =>
+  getZonedTime(epochMs, timeZone) === format(epochMs, "HH:mm")
+    ? null
+    : formatZoned(epochMs, timeZone, "zzz");
 
 const notes = createMentionFields({ name: "notes", label: "Notes", icon: "note-text-outline" });
 

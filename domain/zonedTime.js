@@ -1,12 +1,10 @@
 // Conversions between instants (epoch milliseconds) and the wall clock of an IANA time zone.
-import { TZDate } from "@date-fns/tz";
-import { format } from "date-fns/format";
-
-import { splitCalendarDate } from "./calendarDate.js";
+// date-fns-tz needs only the Intl features that Hermes has, and so no polyfill at launch.
+import { formatInTimeZone, fromZonedTime } from "date-fns-tz";
 
 /** Formats `epochMs` in `timeZone` with a date-fns `pattern`. */
 export const formatZoned = (epochMs, timeZone, pattern) =>
-  format(new TZDate(epochMs, timeZone), pattern);
+  formatInTimeZone(epochMs, timeZone, pattern);
 
 /** Returns "YYYY-MM-DD". */
 export const getZonedDate = (epochMs, timeZone) => formatZoned(epochMs, timeZone, "yyyy-MM-dd");
@@ -15,11 +13,8 @@ export const getZonedDate = (epochMs, timeZone) => formatZoned(epochMs, timeZone
 export const getZonedTime = (epochMs, timeZone) => formatZoned(epochMs, timeZone, "HH:mm");
 
 /** Returns the instant of `date` ("YYYY-MM-DD") and `time` ("HH:mm") in `timeZone`. */
-export const toInstant = (date, time, timeZone) => {
-  const { year, month, day } = splitCalendarDate(date);
-  const [hour, minute] = time.split(":").map(Number);
-  return new TZDate(year, month - 1, day, hour, minute, timeZone).getTime();
-};
+export const toInstant = (date, time, timeZone) =>
+  fromZonedTime(`${date}T${time}:00`, timeZone).getTime();
 
 /** Returns "11:00 AM". */
 export const formatZonedTime = (epochMs, timeZone) => formatZoned(epochMs, timeZone, "h:mm a");

@@ -1,13 +1,9 @@
 import { getCasePath, getMemberPath } from "../../domain/paths.js";
 import { formatPersonName } from "../../domain/personName.js";
-import { queryDocuments } from "../storage/documents.js";
+import { readDocuments } from "../storage/documents.js";
 
 const readNamesById = async (database, paths, getName) => {
-  const documents = await queryDocuments(
-    database,
-    "SELECT data FROM documents WHERE path IN (SELECT value FROM json_each(?))",
-    [JSON.stringify([...new Set(paths)])],
-  );
+  const documents = await readDocuments(database, paths);
   return new Map(documents.map((document) => [document.id, getName(document)]));
 };
 

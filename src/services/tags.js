@@ -7,7 +7,12 @@ import {
 } from "../../domain/custody/tags.js";
 import { getCasePath } from "../../domain/paths.js";
 import { formatPersonName } from "../../domain/personName.js";
-import { listCaseDocuments, listOpenDocuments, readDocument } from "../storage/documents.js";
+import {
+  listCaseDocuments,
+  listOpenDocuments,
+  readDocument,
+  readDocuments,
+} from "../storage/documents.js";
 
 /** Returns `{ tag, caseSummary }`, both null for an unassigned `code`. Two primary-key reads. */
 export const lookUpTag = async ({ database }, orgId, code) => {
@@ -32,12 +37,12 @@ export const listTagsInCare = async ({ database }, caseId) =>
 /** Returns `[{ tag, caseSummary }]` for everything in the organisation's care. */
 export const listOrganisationTagsInCare = async ({ database }, orgId) => {
   const tags = await listOpenDocuments(database, orgId, "tags");
-  return Promise.all(
-    tags.map(async (tag) => ({
-      tag,
-      caseSummary: await readDocument(database, getCasePath(tag.caseId)),
-    })),
+  const cases = await readDocuments(
+    database,
+    tags.map(({ caseId }) => getCasePath(caseId)),
   );
+  const caseById = new Map(cases.map((caseSummary) => [caseSummary.id, caseSummary]));
+  return tags.map((tag) => ({ tag, caseSummary: caseById.get(tag.caseId) ?? null }));
 };
 
 /** Returns a short code that no tag on this phone has. */

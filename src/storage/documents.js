@@ -13,6 +13,14 @@ export const readDocument = async (executor, path) => {
   return document ?? null;
 };
 
+/** The cached documents among `paths`, in no particular order. */
+export const readDocuments = (executor, paths) =>
+  queryDocuments(
+    executor,
+    "SELECT data FROM documents WHERE path IN (SELECT value FROM json_each(?))",
+    [JSON.stringify([...new Set(paths)])],
+  );
+
 /** A case's documents in one collection, newest first. */
 export const listCaseDocuments = (executor, caseId, collection, limit = -1) =>
   queryDocuments(
