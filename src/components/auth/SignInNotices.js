@@ -1,7 +1,7 @@
+import { formatQuantity } from "../../../domain/quantity";
 import { useAccount } from "../../hooks/useAccount";
 import { useObservable } from "../../hooks/useObservable";
 import AlertBanner from "../common/AlertBanner";
-import { formatChangeCount } from "./formatChangeCount";
 
 const NOTICES = {
   unlockFailed: {
@@ -33,7 +33,7 @@ const SignInNotices = () => {
         <AlertBanner
           tone="warning"
           icon="cloud-upload-outline"
-          title={`${formatChangeCount(sendingCount)} not sent yet`}
+          title={`${formatQuantity(sendingCount, "change")} not sent yet`}
           message="Sending continues when this phone has a connection."
         />
       )}
@@ -41,7 +41,7 @@ const SignInNotices = () => {
         <AlertBanner
           tone="warning"
           icon="cloud-alert-outline"
-          title={`${formatChangeCount(heldCount)} kept on this phone`}
+          title={`${formatQuantity(heldCount, "change")} kept on this phone`}
           message="The author needs to sign in here to finish sending."
         />
       )}

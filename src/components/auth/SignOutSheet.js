@@ -1,9 +1,9 @@
+import { formatQuantity } from "../../../domain/quantity";
 import { useAccount } from "../../hooks/useAccount";
 import { useIsOnline } from "../../hooks/useConnection";
 import { useUnsentCount } from "../../hooks/useUnsentCount";
 import AlertBanner from "../common/AlertBanner";
 import ConfirmSheet from "../common/ConfirmSheet";
-import { formatChangeCount } from "./formatChangeCount";
 
 const SignOutSheet = ({ isOpen, onClose }) => {
   const { signOut } = useAccount();
@@ -24,7 +24,7 @@ const SignOutSheet = ({ isOpen, onClose }) => {
         <AlertBanner
           tone="warning"
           icon="cloud-upload-outline"
-          title={`${formatChangeCount(unsentCount)} not sent yet`}
+          title={`${formatQuantity(unsentCount, "change")} not sent yet`}
           message="Your work is kept, hidden from the next person, and sent in your name when there is a connection."
         />
       )}

@@ -1,5 +1,6 @@
 import { describeAge } from "../../../domain/age";
 import { formatShortCalendarDate, isCalendarDate } from "../../../domain/calendarDate";
+import { formatQuantity } from "../../../domain/quantity";
 import { formatShortZonedDateTime } from "../../../domain/zonedTime";
 
 const formatDeath = ({ dob, dod }) =>
@@ -29,4 +30,4 @@ export const getCaseFacts = (caseRow, { caseTypes, timeZone }) =>
 
 /** Returns "5 of 9 tasks", or null for a case without tasks. */
 export const formatTaskProgress = ({ doneCount, totalCount }) =>
-  totalCount > 0 ? `${doneCount} of ${totalCount} ${totalCount === 1 ? "task" : "tasks"}` : null;
+  totalCount > 0 ? `${doneCount} of ${formatQuantity(totalCount, "task")}` : null;

@@ -1,11 +1,12 @@
 import { CASE_STATUS_LABELS } from "../../../domain/caseStatus";
 import { formatPersonName } from "../../../domain/personName";
+import { formatQuantity } from "../../../domain/quantity";
 
 const SYNC_LABELS = { waiting: "Waiting to sync", failed: "Not synced" };
 
 const joinLabels = (labels, separator) => labels.filter(Boolean).join(separator);
 
-export const formatUnreadNotes = (count) => `${count} unread ${count === 1 ? "note" : "notes"}`;
+export const formatUnreadNotes = (count) => formatQuantity(count, "unread note");
 
 /** Returns "2027-0014 · Dana Whitlock". The sync state stands in for a number not yet assigned. */
 export const formatCaseCaption = ({ caseNumber, syncState }, detail) =>

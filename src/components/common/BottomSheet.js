@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from "react-nati
 import { columnStyle, MOTION_DURATION_MS, radius, spacing } from "../../constants/theme";
 import { useIsSheetCovered } from "./SheetHost";
 import AppText from "./AppText";
+import SheetBody from "./SheetBody";
 import SheetHeader from "./SheetHeader";
 import useAnnouncement from "./useAnnouncement";
 import useBackButton from "./useBackButton";
@@ -82,14 +83,14 @@ const OpenSheet = ({
               </View>
             </GestureDetector>
             {header && <View style={styles.header}>{header}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <SheetBody hasFooter={Boolean(footer)}>
               {Boolean(message) && (
                 <AppText color="textSecondary" style={styles.message}>
                   {message}
                 </AppText>
               )}
               {children && <View style={hasRows ? styles.rows : styles.content}>{children}</View>}
-            </ScrollView>
+            </SheetBody>
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </Animated.View>

@@ -5,6 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from "../../constants/theme";
 import AppText from "./AppText";
 import CountBadge from "./CountBadge";
+import OverflowHint from "./OverflowHint";
 import Touchable from "./Touchable";
 import getTabItems from "./getTabItems";
 import useColumnInset from "./useColumnInset";
@@ -17,6 +18,9 @@ const TopTabBar = (tabBarProps) => {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const [tabCenters, setTabCenters] = useState({});
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtStart, setIsAtStart] = useState(true);
+  const [isAtEnd, setIsAtEnd] = useState(false);
   const tabs = getTabItems(tabBarProps);
   const selectedCenter = tabCenters[tabs.find((tab) => tab.isSelected).key];
 
@@ -29,6 +33,11 @@ const TopTabBar = (tabBarProps) => {
   const storeTabCenter = (key, { x, width }) =>
     setTabCenters((centers) => ({ ...centers, [key]: x + width / 2 }));
 
+  const handleScroll = ({ nativeEvent: { contentOffset } }) => {
+    setIsAtStart(contentOffset.x < spacing.sm);
+    setIsAtEnd(contentOffset.x + windowWidth > contentWidth - spacing.sm);
+  };
+
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
       <ScrollView
@@ -38,6 +47,9 @@ const TopTabBar = (tabBarProps) => {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal }}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
       >
         {tabs.map(({ key, label, badgeCount, isSelected, touchableProps }) => (
           <Touchable
@@ -58,6 +70,8 @@ const TopTabBar = (tabBarProps) => {
           </Touchable>
         ))}
       </ScrollView>
+      {!isAtStart && <OverflowHint edge="left" />}
+      {!isAtEnd && contentWidth > windowWidth && <OverflowHint edge="right" />}
     </View>
   );
 };

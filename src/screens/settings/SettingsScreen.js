@@ -1,7 +1,7 @@
 import { useState } from "react";
 
+import { formatQuantity } from "../../../domain/quantity";
 import SignOutSheet from "../../components/auth/SignOutSheet";
-import { formatChangeCount } from "../../components/auth/formatChangeCount";
 import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
 import HeaderBar from "../../components/common/HeaderBar";
@@ -56,7 +56,9 @@ const SettingsScreen = ({ navigation }) => {
             icon="cloud-sync-outline"
             label="Sync"
             description={
-              unsentCount > 0 ? `${formatChangeCount(unsentCount)} to send` : "All changes sent"
+              unsentCount > 0
+                ? `${formatQuantity(unsentCount, "change")} to send`
+                : "All changes sent"
             }
             onPress={() => navigation.navigate("Sync")}
           />
