@@ -3,6 +3,8 @@ html,
 body,
 #root {
   overflow: clip !important;
+  /* The stack navigator leaves a fixed height behind when it unmounts. */
+  height: 100% !important;
 }
 
 /* A phone draws no focus outline around a text field. */

@@ -82,8 +82,6 @@ export default async ({ page, capture, setOffline, admin }) => {
   await captureWhen("Sign out of Laurel?", "sign-out");
   await pressButton("Sign out");
   await page.getByLabel("Email", { exact: true }).waitFor();
-  // In a browser the stack navigator leaves the page at a fixed height, which a reload clears.
-  await page.reload();
   await submitPassword(TEST_LOGINS.theo);
   await captureWhen("Sign-in needs a connection", "sign-in-offline");
   await setOffline(false);

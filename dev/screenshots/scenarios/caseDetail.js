@@ -61,6 +61,7 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
 
   await setOffline(false);
   await page.getByText("Keep selected").waitFor();
+  await capture("sync-toast");
   await page.getByText("Change not accepted").waitFor({ state: "hidden" });
   await capture("sync-conflict");
   await press("Close");
@@ -75,12 +76,17 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await capture("sync-correction");
   await press("Close");
   await press("Back");
-  await capture("case-list-not-synced");
+
   await press(/^Margaret O’Neill/);
   await press("Vitals", "tab");
   await capture("case-notices");
+  await press("Review Vitals");
+  await press("Keep selected");
+  await page.getByText("A change was not accepted").waitFor();
+  await capture("case-not-accepted");
 
   await press("Back");
+  await capture("case-list-not-synced");
   await page.getByPlaceholder("Search name or case number").fill("marchetti");
   await press(/^Josephine Marchetti/);
   await press("Vitals", "tab");

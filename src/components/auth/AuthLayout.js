@@ -20,7 +20,11 @@ const Brand = () => {
         Laurel
       </AppText>
       {!isCompact && (
-        <AppText color="onHeaderSecondary" isCentered>
+        <AppText
+          color="onHeaderSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           Your cases, wherever the call takes you
         </AppText>
       )}

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   action: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
   dismiss: { marginRight: -spacing.md, marginVertical: -spacing.sm },
 });

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 0,
     bottom: 0,
-    width: 24,
+    width: 32,
     justifyContent: "center",
     pointerEvents: "none",
   },

@@ -1,5 +1,5 @@
 import { getHandler } from "../../../domain/mutations/registry";
-import AlertBanner from "../../components/common/AlertBanner";
+import NoticeStrip from "../../components/caseDetail/NoticeStrip";
 import HeaderBar from "../../components/common/HeaderBar";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
@@ -28,10 +28,12 @@ const CorrectionForm = ({ entry, onSaved }) => {
   });
 
   return (
-    <RecordFormPage form={form} saveLabel="Save and send" focusField={result.issues[0].field}>
-      <AlertBanner title="Not accepted" message={result.message} />
-      <RecordFields form={form} />
-    </RecordFormPage>
+    <>
+      <NoticeStrip title="Not accepted" message={result.message} />
+      <RecordFormPage form={form} saveLabel="Save and send" focusField={result.issues[0].field}>
+        <RecordFields form={form} />
+      </RecordFormPage>
+    </>
   );
 };
 
