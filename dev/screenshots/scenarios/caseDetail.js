@@ -86,7 +86,6 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await capture("case-not-accepted");
 
   await press("Back");
-  await capture("case-list-not-synced");
   await page.getByPlaceholder("Search name or case number").fill("marchetti");
   await press(/^Josephine Marchetti/);
   await press("Vitals", "tab");

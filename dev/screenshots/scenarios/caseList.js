@@ -1,6 +1,6 @@
 const NAME_WITH_MANY_PARTS = ["María de los Ángeles Guadalupe", "Featherstonehaugh-Cholmondeley"];
 
-export default async ({ page, capture, signIn, setOffline }) => {
+export default async ({ page, capture, signIn, setOffline, admin }) => {
   const pressButton = (name, options) =>
     page.getByRole("button", { name, exact: true }).first().click(options);
   const fillField = (label, text) => page.getByLabel(label, { exact: true }).fill(text);
@@ -69,6 +69,14 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await pressButton("Close");
   await pressButton("Back");
   await captureWithText("Waiting to sync", "case-list-offline");
+
+// The server refuses the new case, because its type was removed meanwhile.
+const organisation = admin.firestore.doc("organisations/alder-creek");
+const { caseTypes } = (await organisation.get()).data();
+await organisation.update({ caseTypes: caseTypes.filter(({ id }) => id !== "burial") });
+await setOffline(false);
+await captureWithText("Not synced", "case-list-not-synced");
+await page.getByText("Change not accepted").waitFor({ state: "hidden" });
 
   await page.getByRole("tab", { name: "Tasks" }).click();
   await pressButton("New task");

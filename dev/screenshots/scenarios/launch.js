@@ -10,7 +10,8 @@ export default async ({ page, capture, submitSignIn, admin, expectError }) => {
     return release;
   };
 
-  const releaseListeners = await holdRequests(LISTENER_URL);
+  expectError(/Backend didn't respond within/);
+const releaseListeners = await holdRequests(LISTENER_URL);
   const releaseQueries = await holdRequests(QUERY_URL);
   await submitSignIn("owen");
   await page.getByText("Getting ready").waitFor();
