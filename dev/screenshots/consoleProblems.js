@@ -5,7 +5,7 @@ const OFFLINE_MESSAGES = [
   /net::ERR_INTERNET_DISCONNECTED/,
   /Could not reach Cloud Firestore backend/,
   /RPC '\w+' stream \w+ transport errored/,
-  /RPC '\w+' \w+ failed with error: +{"code":"unknown"/,
+  /RPC '\w+' \w+ failed with error: +{"code":"(unknown|unavailable)"/,
   /RPC_ERROR HTTP error has no status/,
 ];
 // Chromium logs each 4xx response, also the refusal of a wrong password or code.

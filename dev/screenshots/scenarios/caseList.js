@@ -70,13 +70,13 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await pressButton("Back");
   await captureWithText("Waiting to sync", "case-list-offline");
 
-// The server refuses the new case, because its type was removed meanwhile.
-const organisation = admin.firestore.doc("organisations/alder-creek");
-const { caseTypes } = (await organisation.get()).data();
-await organisation.update({ caseTypes: caseTypes.filter(({ id }) => id !== "burial") });
-await setOffline(false);
-await captureWithText("Not synced", "case-list-not-synced");
-await page.getByText("Change not accepted").waitFor({ state: "hidden" });
+  // The server refuses the new case, because its type was removed meanwhile.
+  const organisation = admin.firestore.doc("organisations/alder-creek");
+  const { caseTypes } = (await organisation.get()).data();
+  await organisation.update({ caseTypes: caseTypes.filter(({ id }) => id !== "burial") });
+  await setOffline(false);
+  await captureWithText("Not synced", "case-list-not-synced");
+  await page.getByText("Change not accepted").waitFor({ state: "hidden" });
 
   await page.getByRole("tab", { name: "Tasks" }).click();
   await pressButton("New task");

@@ -11,7 +11,7 @@ export default async ({ page, capture, submitSignIn, admin, expectError }) => {
   };
 
   expectError(/Backend didn't respond within/);
-const releaseListeners = await holdRequests(LISTENER_URL);
+  const releaseListeners = await holdRequests(LISTENER_URL);
   const releaseQueries = await holdRequests(QUERY_URL);
   await submitSignIn("owen");
   await page.getByText("Getting ready").waitFor();

@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import Toast from "react-native-toast-message";
 import ActionButton from "./ActionButton";
 import BottomSheet from "./BottomSheet";
 
@@ -10,22 +12,30 @@ const ConfirmSheet = ({
   onConfirm,
   onClose,
   ...sheetProps
-}) => (
-  <BottomSheet
-    onClose={onClose}
-    footer={
-      <>
-        <ActionButton
-          variant={isDestructive ? "danger" : "primary"}
-          label={confirmLabel}
-          isLoading={isLoading}
-          onPress={() => onConfirm()}
-        />
-        <ActionButton variant="text" label={cancelLabel} onPress={() => onClose()} />
-      </>
-    }
-    {...sheetProps}
-  />
-);
+}) => {
+  const { isOpen } = sheetProps;
+  // An earlier toast would cover the warning.
+  useEffect(() => {
+    if (isOpen) Toast.hide();
+  }, [isOpen]);
+
+  return (
+    <BottomSheet
+      onClose={onClose}
+      footer={
+        <>
+          <ActionButton
+            variant={isDestructive ? "danger" : "primary"}
+            label={confirmLabel}
+            isLoading={isLoading}
+            onPress={() => onConfirm()}
+          />
+          <ActionButton variant="text" label={cancelLabel} onPress={() => onClose()} />
+        </>
+      }
+      {...sheetProps}
+    />
+  );
+};
 
 export default ConfirmSheet;

@@ -3,7 +3,13 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { columnStyle, MAX_COMPACT_FONT_SCALE, radius, shadows, spacing } from "../../constants/theme";
+import {
+  columnStyle,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  shadows,
+  spacing,
+} from "../../constants/theme";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 import Avatar from "./Avatar";
@@ -35,12 +41,20 @@ const ToastCard = ({ tone, title, message, action, onHide }) => {
         <Avatar icon={TONE_ICONS[tone]} tone={tone} size={30} />
         <View accessible role="alert" style={styles.text}>
           {Boolean(title) && (
-            <AppText variant="label" color="inverseOnSurface" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <AppText
+              variant="label"
+              color="inverseOnSurface"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </AppText>
           )}
           {Boolean(message) && (
-            <AppText variant="caption" color="inverseOnSurface" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <AppText
+              variant="caption"
+              color="inverseOnSurface"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {message}
             </AppText>
           )}
@@ -49,7 +63,8 @@ const ToastCard = ({ tone, title, message, action, onHide }) => {
           <ActionButton
             variant="text"
             isCompact
-            color="inversePrimary" maxFontScale={MAX_COMPACT_FONT_SCALE}
+            color="inversePrimary"
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
             label={action.label}
             onPress={handleAction}
             style={styles.action}
