@@ -53,7 +53,7 @@ test("a pick closes the picker and names who is mentioned", () => {
   expect(screen.getByText("Mentions Priya Raman")).toBeOnTheScreen();
 });
 
-test("two coworkers with one name are shown with their email addresses", () => {
+test("two coworkers with one name and role are shown with their email addresses", () => {
   typeText("@sam");
 
   expect(screen.getByText("sam@example.com")).toBeOnTheScreen();

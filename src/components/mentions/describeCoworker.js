@@ -1,9 +1,9 @@
 import { ROLE_LABELS } from "../../../domain/roles";
 
-/** The member's role or, when another of `members` has the same name, their email address. */
-export const describeCoworker = (member, members) => {
-  const hasNamesake = members.some(
-    ({ id, displayName }) => id !== member.id && displayName === member.displayName,
+/** The member's role or, when another of `members` has the same name and role, their email. */
+export const describeCoworker = ({ id, displayName, role, email }, members) => {
+  const isAmbiguous = members.some(
+    (other) => other.id !== id && other.displayName === displayName && other.role === role,
   );
-  return hasNamesake && member.email ? member.email : ROLE_LABELS[member.role];
+  return isAmbiguous && email ? email : ROLE_LABELS[role];
 };
