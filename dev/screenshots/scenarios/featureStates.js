@@ -10,7 +10,7 @@ const ORG_ID = "alder-creek";
 const FIRESTORE_URL = /google\.firestore\.v1\.Firestore/;
 // It gets more than one page of notes, messages and history.
 const LONG_CASE = { id: "doris-greene", name: "Doris", documentCount: 34 };
-const MAX_SCROLL_COUNT = 30;
+const SCROLL_COUNT = 10;
 const SCROLL_INTERVAL_MS = 200;
 const CASE_TABS = ["Overview", "Service Details", "Family", "Notes", "Tasks", "Tracking"];
 
@@ -62,7 +62,7 @@ const seedDocuments = async (admin) => {
 const scrollToText = async (page, text, deltaY) => {
   const target = page.getByText(text).last();
   await page.mouse.move(190, 500);
-  for (let index = 0; index < MAX_SCROLL_COUNT && !(await target.isVisible()); index += 1) {
+  for (let index = 0; index < SCROLL_COUNT; index += 1) {
     await page.mouse.wheel(0, deltaY);
     await page.waitForTimeout(SCROLL_INTERVAL_MS);
   }
@@ -178,7 +178,7 @@ const captureTaskStates = async ({ page, capture, setOffline, admin }, steps) =>
   await setOffline(false);
   await waitForText("Change not accepted");
   await press("All tasks", "tab");
-  await scrollToText(page, "Not saved", 400);
+  await scrollToText(page, "Not saved", 40);
   await capture("tasks-not-saved");
   await press(/^Wash the limousine/);
   await waitForText("This task was not accepted");

@@ -64,7 +64,8 @@ const CaseTagList = ({ caseSummary, tags }) => {
           <EmptyState
             isCompact
             icon="tag-outline"
-            title="No tags yet"
+            tone={isEditable ? "primary" : "neutral"}
+            title={isEditable ? "No tags yet" : "No tags"}
             message={isEditable ? OPEN_MESSAGE : CLOSED_MESSAGE}
             action={isEditable && { ...assignAction, label: "Assign tag" }}
           />

@@ -4,7 +4,8 @@ import ScrollPage from "../common/ScrollPage";
 const NoMessagesState = ({ isEditable }) => (
   <ScrollPage>
     <EmptyState
-      isCompact
+      isCompact={isEditable}
+      tone={isEditable ? "primary" : "neutral"}
       icon="message-text-outline"
       title={isEditable ? "No messages yet" : "No messages"}
       message={

@@ -28,7 +28,7 @@ const LatestNoteCard = ({ caseId }) => {
           </AppText>
         </>
       ) : (
-        <AppText color="textSecondary">No notes yet.</AppText>
+        <AppText color="textSecondary">No notes on this case.</AppText>
       )}
     </Card>
   );

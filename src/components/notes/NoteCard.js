@@ -55,7 +55,7 @@ const NoteCard = ({ note, members, formatTime, onOpenActions, onReview }) => {
   const details = [
     time,
     note.editedAt && "edited",
-    note.syncState === "waiting" && "Waiting to sync",
+    note.syncState === "waiting" && !onReview && "Waiting to sync",
   ];
 
   return (

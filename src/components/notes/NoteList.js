@@ -18,6 +18,7 @@ import NoteCard from "./NoteCard";
 const NoNotesState = ({ isEditable }) => (
   <EmptyState
     icon="note-text-outline"
+    tone={isEditable ? "primary" : "neutral"}
     title={isEditable ? "No notes yet" : "No notes"}
     message={
       isEditable

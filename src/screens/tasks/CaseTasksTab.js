@@ -24,7 +24,12 @@ const CaseTasks = ({ caseId, onCreate }) => {
         isReadOnly={isReadOnly}
         header={tasks.length > 0 ? <TaskProgressCard caseSummary={caseSummary} /> : null}
         emptyState={
-          <EmptyState icon="check-circle-outline" title="No tasks" message={emptyMessage} />
+          <EmptyState
+            icon="check-circle-outline"
+            tone={isReadOnly ? "neutral" : "primary"}
+            title="No tasks"
+            message={emptyMessage}
+          />
         }
       />
       {!isReadOnly && <FloatingAction label="New task" isAboveTabBar={false} onPress={onCreate} />}
