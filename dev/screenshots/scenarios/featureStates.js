@@ -7,7 +7,7 @@ import { createSeeder, HOUR_MS } from "../../seed/seeder.js";
 import { createSteps } from "../featureSteps.js";
 
 const ORG_ID = "alder-creek";
-const FIRESTORE_URL = /google\.firestore\.v1\.Firestore/;
+const DETAIL_FETCH_URL = /\/v1\/projects\/.+\/documents/;
 // It gets more than one page of notes, messages and history.
 const LONG_CASE = { id: "doris-greene", name: "Doris", documentCount: 34 };
 const SCROLL_COUNT = 10;
@@ -137,7 +137,8 @@ const captureUnfetchedCases = async (context, steps) => {
   await setOffline(true);
   await steps.openCase("Marchetti");
   await captureTabs(context, steps, "unavailable");
-  await page.route(FIRESTORE_URL, () => {});
+  // The requests are never answered, so the tabs stay in their loading state.
+  await page.route(DETAIL_FETCH_URL, () => {});
   await setOffline(false);
   await captureTabs(context, steps, "loading");
 };
