@@ -25,7 +25,9 @@ async function findScenarios(pattern = "") {
 }
 
 async function resetData() {
-  await clearEmulatorData(getTestPorts());
+  await clearEmulatorData(getTestPorts()).catch((error) => {
+    throw new Error(`${error.message} Stop "npm run emulators"; this command then starts its own.`);
+  });
   await seedEmulators(connectAdmin(getTestPorts()));
 }
 
