@@ -61,6 +61,6 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await page.getByRole("tab", { name: "Tasks", exact: true }).click();
   await press("All tasks", "tab");
   await setOffline(true);
-  await page.getByText("Service the cooler compressor").first().scrollIntoViewIfNeeded();
+  await page.getByText(/^Offline/).last().waitFor();
   await capture("tasks-offline");
 };

@@ -95,7 +95,9 @@ const TaskList = ({
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      initialNumToRender={14}
+      // A swipeable row is costly to mount, so few are kept off screen.
+      initialNumToRender={10}
+      windowSize={5}
       itemLayoutAnimation={LinearTransition}
       skipEnteringExitingAnimations
       ListHeaderComponent={header}
