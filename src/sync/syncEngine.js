@@ -7,6 +7,9 @@ import { startSender } from "./sender.js";
 import { createTaskScope } from "./taskScope.js";
 import { sendThroughFunction } from "./transports.js";
 import { startUserSync } from "./userSync.js";
+import { withTimeout } from "./withTimeout.js";
+
+const MAX_LISTENER_DELAY_MS = 3_000;
 
 /**
  * A user's background work. Nothing touches the network until `start` or `startSending`.
@@ -35,6 +38,9 @@ export const createSyncEngine = ({
   const restartFirestore = scope.createWorker(async () => {
     const { firestore } = getFirebase();
     await disableNetwork(firestore);
+    // Unsent entries get the returning signal first. Each snapshot would also replay the queue.
+    await Promise.allSettled([withTimeout(flushQueue(), MAX_LISTENER_DELAY_MS)]);
+    if (scope.isStopped()) return;
     await enableNetwork(firestore);
     events.emit("resume");
   });

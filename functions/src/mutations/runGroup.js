@@ -2,7 +2,7 @@ import { COLLECTIONS } from "../../../domain/collections.js";
 import { createBufferedStore } from "../../../domain/mutations/bufferedStore.js";
 import { createMutationContext } from "../../../domain/mutations/context.js";
 import { getHandler } from "../../../domain/mutations/registry.js";
-import { getCasePath, parsePath } from "../../../domain/paths.js";
+import { getCasePath, getOrganisationPath, parsePath } from "../../../domain/paths.js";
 import { runMutation } from "./runMutation.js";
 import {
   areDependenciesApplied,
@@ -15,17 +15,18 @@ import { writeDocument } from "./writeDocument.js";
 
 const listPreloadPaths = (mutation) => [
   ...[mutation.id, ...mutation.dependsOn].map((id) => getOutcomePath(mutation.authorId, id)),
+  getOrganisationPath(mutation.orgId),
   getHandler(mutation).getPath(mutation),
   ...(mutation.caseId ? [getCasePath(mutation.caseId)] : []),
 ];
 
-const runMutationOnce = async (store, { author, organisations, receivedAt }, mutation) => {
+const runMutationOnce = async (store, { author, receivedAt }, mutation) => {
   const storedOutcome = await readOutcome(store, mutation);
   if (storedOutcome) return storedOutcome;
   if (!(await areDependenciesApplied(store, mutation))) {
     return { result: { status: "held" }, paths: [] };
   }
-  const organisation = organisations.get(mutation.orgId);
+  const organisation = await store.get(getOrganisationPath(mutation.orgId));
   const context = createMutationContext({ mutation, organisation, author, receivedAt });
   const outcome = await runMutation(store, mutation, context);
   writeOutcome(store, mutation, outcome);
