@@ -13,7 +13,7 @@ import { markNotificationRead } from "../services/notifications";
 import { getTargetRoutes } from "./getTargetRoutes";
 
 /**
- * Presents new notifications and opens tapped ones. `children(containerProps)` renders the
+ * Presents new notifications and opens tapped ones. `children(containerProps, tap)` renders the
  * NavigationContainer, which is replaced when the organisation changes.
  */
 const NotificationRouter = ({ children }) => {
@@ -60,7 +60,7 @@ const NotificationRouter = ({ children }) => {
 
   return (
     <OpenNotificationContext value={setTap}>
-      {children({ ref: navigationRef, onReady: () => setReadyOrgId(orgId) })}
+      {children({ ref: navigationRef, onReady: () => setReadyOrgId(orgId) }, tap)}
     </OpenNotificationContext>
   );
 };

@@ -48,13 +48,13 @@ const WorkspaceNavigator = () => {
 
   return (
     <NotificationRouter>
-      {(containerProps) => (
+      {(containerProps, tap) => (
         <NavigationContainer
           key={organisation.id}
           theme={getNavigationTheme(theme)}
           {...containerProps}
         >
-          <SheetHost>
+          <SheetHost dismissalKey={tap}>
             <Stack.Navigator screenOptions={screenOptions}>
               <Stack.Screen name="Main" component={MainTabs} />
               <Stack.Screen name="Case" component={CaseTabs} getId={getCaseId} />

@@ -72,6 +72,19 @@ test("a tap on an alert opens its target from a cold start", async () => {
   expect(await screen.findByDisplayValue("Order flowers")).toBeOnTheScreen();
 });
 
+test("a tap on an alert closes the sheet that was open", async () => {
+  const phone = await openEmptyInbox();
+  await assignTask();
+  const { data } = await waitForAlert(phone);
+  await selectTab("Settings");
+  await pressButton("Sign out");
+  await screen.findByRole("button", { name: "Cancel" });
+
+  await act(async () => phone.adapters.pushGateway.emitOpen(data));
+
+  expect(await screen.findByDisplayValue("Order flowers")).toBeOnTheScreen();
+});
+
 test("a tap opens a case in another of the user's organisations", async () => {
   await openEmptyInbox();
   const other = await createTeam({ name: "Lakeside Chapel" });

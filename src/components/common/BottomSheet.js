@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from "react-native-reanimated";
 import { columnStyle, MOTION_DURATION_MS, radius, spacing } from "../../constants/theme";
-import { useIsSheetCovered } from "./SheetHost";
+import { useIsSheetCovered, useSheetDismissal } from "./SheetHost";
 import AppText from "./AppText";
 import SheetBody from "./SheetBody";
 import SheetHeader from "./SheetHeader";
@@ -50,6 +50,7 @@ const OpenSheet = ({
   const { dragGesture, dragStyle } = useDragToDismiss(closeSheet);
   const isCovered = useIsSheetCovered(hasBackdrop);
   useBackButton(closeSheet);
+  useSheetDismissal(closeSheet);
   useAnnouncement(label);
 
   return (

@@ -1,4 +1,13 @@
-import { createContext, useCallback, useContext, useEffect, useId, useMemo, useState } from "react";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useMemo,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
@@ -15,17 +24,30 @@ export const useIsSheetCovered = (isModal) => {
   return sheetIds.length > 0 && sheetIds.at(-1) !== sheetId;
 };
 
+/** Calls `onClose` when the host's `dismissalKey` changes while the sheet is open. */
+export const useSheetDismissal = (onClose) => {
+  const { dismissalKey } = useContext(SheetStackContext);
+  const [openingKey] = useState(dismissalKey);
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (dismissalKey !== openingKey) closeSheet();
+  }, [dismissalKey, openingKey]);
+};
+
 /**
  * Sheets render here, above `children`, and can use the contexts that enclose this component.
  * Android has no `aria-modal`, so the host hides the covered content from screen readers.
  */
-const SheetHost = ({ children }) => {
+const SheetHost = ({ dismissalKey, children }) => {
   const [sheetIds, setSheetIds] = useState([]);
   const registerSheet = useCallback((sheetId) => {
     setSheetIds((ids) => [...ids, sheetId]);
     return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
-  const sheetStack = useMemo(() => ({ sheetIds, registerSheet }), [sheetIds, registerSheet]);
+  const sheetStack = useMemo(
+    () => ({ sheetIds, registerSheet, dismissalKey }),
+    [sheetIds, registerSheet, dismissalKey],
+  );
 
   return (
     <SheetStackContext value={sheetStack}>
