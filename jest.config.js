@@ -85,6 +85,8 @@ const clientOptions = { setupFilesAfterEnv: [`${SUPPORT}/silenceFirestore.js`] }
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: 2,
+  // A worker grows with each file that renders the app, which slows its garbage collection.
+  workerIdleMemoryLimit: "900MB",
   projects: [
     createNodeProject("unit", [
       "{domain,functions/src,scripts,dev,bench,tests/support}/**/*.test.js",

@@ -28,6 +28,10 @@ export const startSender = ({ scope, firebase, database, queue, serverClock, eve
     // Only an unanswered request shrinks the batch. If a deferral did, the deferred mutation would
     // end up alone in every batch, and nothing behind it would be sent.
     let unansweredCount = 0;
+    // Requests that failed without a signal say nothing about the one that has returned.
+    events.on("resume", () => {
+      unansweredCount = 0;
+    });
     const readBatch = async () =>
       selectBatch((await readQueue(database)).filter(isInLane), unansweredCount);
 

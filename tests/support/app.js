@@ -5,6 +5,7 @@ import App from "../../App";
 import { createFakeCamera } from "../../dev/fakes/camera";
 import FakeDatePicker from "../../dev/fakes/FakeDatePicker";
 import { createAccountStore } from "../../src/services/account/accountStore";
+import { revokeCreatedUsers } from "./backend";
 import { createDevice } from "./device";
 
 const openPhones = new Set();
@@ -66,6 +67,7 @@ export const createPhone = async () => {
 afterEach(async () => {
   for (const phone of openPhones) await phone.close();
   openPhones.clear();
+  await revokeCreatedUsers();
 });
 
 export const pressButton = async (name, role = "button") =>

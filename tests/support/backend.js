@@ -9,6 +9,8 @@ export { waitUntil } from "./waitUntil.js";
 
 const PASSWORD = "test-password";
 
+const createdUserIds = [];
+
 function createUniqueId(prefix) {
   return `${prefix}-${randomUUID().replaceAll("-", "").slice(0, 16)}`;
 }
@@ -65,8 +67,21 @@ export async function createUser({ orgIds, role = "director", displayName = "Dan
   const id = createUniqueId("user");
   const user = { id, email: `${id}@example.com`, password: PASSWORD, displayName, role };
   await saveAccount(getAdmin(), user);
+  createdUserIds.push(id);
   for (const orgId of orgIds) await saveMembership(getAdmin(), { orgId, userId: id });
   return user;
+}
+
+/**
+ * The Firestore emulator keeps the listeners of a web client that is gone, and runs their queries
+ * again at every commit, which slows all later tests. It drops a listener only when the rules refuse
+ * it. So after a test with screens, the users created so far lose their documents.
+ */
+export async function revokeCreatedUsers() {
+  const { firestore } = getAdmin();
+  const batch = firestore.batch();
+  for (const id of createdUserIds.splice(0)) batch.delete(firestore.doc(`users/${id}`));
+  await batch.commit();
 }
 
 /** Signs in with the password, so the token has no second-factor claim. */

@@ -3,8 +3,8 @@ import { HOST } from "../../dev/ports.js";
 const SESSION_URL = /\/google\.firestore\.v1\.Firestore\/Listen\/channel\?\S*\bSID=[^&\s]+/;
 
 /**
- * The Firestore emulator never times out a client that vanishes. It goes on running that client's
- * queries after every commit, so each finished test would slow down all later ones.
+ * The Firestore emulator never times out a client that vanishes. It queues messages for it, and once
+ * 10,000 are waiting the listeners of other clients can stall.
  */
 export const trackListenerSessions = (firestorePort) => {
   const sessionUrls = new Set();

@@ -1,3 +1,4 @@
+import { revokeCreatedUsers } from "../../support/backend.js";
 import { launchBrowser } from "./browser.js";
 
 export { signIn, submitSignIn } from "./browser.js";
@@ -10,7 +11,10 @@ beforeAll(async () => {
   browser = await launchBrowser();
 });
 
-afterEach(() => Promise.all(devices.splice(0).map(({ close }) => close())));
+afterEach(async () => {
+  await Promise.all(devices.splice(0).map(({ close }) => close()));
+  await revokeCreatedUsers();
+});
 
 afterAll(() => browser?.close());
 
