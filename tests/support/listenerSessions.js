@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import { get } from "node:http";
+
 import { HOST } from "../../dev/ports.js";
 
 const SESSION_URL = /\/google\.firestore\.v1\.Firestore\/Listen\/channel\?\S*\bSID=[^&\s]+/;
@@ -18,7 +21,9 @@ export const trackListenerSessions = (firestorePort) => {
       for (const sessionUrl of sessionUrls) {
         const url = `http://${HOST}:${firestorePort}${sessionUrl}&RID=0&TYPE=terminate`;
         // A session that its client ended gets status 400, which is as good.
-        await (await fetch(url)).text();
+        // The emulator closes each connection after its answer, so none is reused.
+        const [response] = await once(get(url, { agent: false }), "response");
+        response.resume();
       }
     },
   };
