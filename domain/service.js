@@ -3,13 +3,13 @@ import { format } from "date-fns/format";
 import { createMentionFields } from "./mentionFields.js";
 import { defineRecord } from "./records/defineRecord.js";
 import { createDateTimeField, createNameField, createTextField } from "./records/fields.js";
-import { formatZoned, getZonedTime } from "./zonedTime.js";
+import { getZonedTime, getZoneName } from "./zonedTime.js";
 
-/** Returns a name such as "CST", or null when the phone's clock agrees. */
+/** Returns a name such as "Central Standard Time", or null when the phone's clock agrees. */
 export const getDifferingZoneName = (epochMs, timeZone) =>
   getZonedTime(epochMs, timeZone) === format(epochMs, "HH:mm")
     ? null
-    : formatZoned(epochMs, timeZone, "zzz");
+    : getZoneName(epochMs, timeZone);
 
 const notes = createMentionFields({ name: "notes", label: "Notes", icon: "note-text-outline" });
 

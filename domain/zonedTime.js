@@ -26,3 +26,9 @@ export const formatZonedDateTime = (epochMs, timeZone) =>
 /** Returns "Thu, Jan 14 at 11:00 AM". */
 export const formatShortZonedDateTime = (epochMs, timeZone) =>
   formatZoned(epochMs, timeZone, "EEE, MMM d 'at' h:mm a");
+
+/** Returns "Central Standard Time". It is cut from the text, since Hermes splits it into parts. */
+export const getZoneName = (epochMs, timeZone) =>
+  new Intl.DateTimeFormat("en-US", { timeZone, timeZoneName: "long", year: "numeric" })
+    .format(epochMs)
+    .replace(/^[^A-Z]+/, "");

@@ -69,24 +69,32 @@ export const backfillFeed = async (context, collection) => {
   }
 };
 
+const listChangedSnapshots = (snapshot) =>
+  snapshot
+    .docChanges()
+    .filter(({ type }) => type !== "removed")
+    .map((change) => change.doc);
+
 /** Listens for changes after the cursor until the scope stops or the listener fails. */
 export const followFeed = async (context, collection, onLive) => {
   const { scope, orgId, feedStates } = context;
   const setLive = (isLive) => feedStates.update({ [getFeedMarkerKey(orgId, collection)]: isLive });
   let { cursor } = await readFeedMarker(context, collection);
+  let wasLive = false;
 
+  const storeSnapshot = async (snapshot) => {
+    const snapshots = wasLive ? listChangedSnapshots(snapshot) : snapshot.docs;
+    if (snapshots.length === 0) return;
+    cursor = Math.max(cursor, getUpdatedAt(snapshot.docs.at(-1)));
+    await commitFeedDocuments(context, collection, snapshots, { cursor });
+  };
+
+  // A snapshot from the client's memory may be incomplete, or hold what a restore has removed. It
+  // is skipped, and the next live one is stored whole.
   const handleSnapshot = async (snapshot) => {
-    // A snapshot from the cache may be incomplete, so it never moves the cursor.
     const isLive = !snapshot.metadata.fromCache;
-    const changedSnapshots = snapshot
-      .docChanges()
-      .filter(({ type }) => type !== "removed")
-      .map((change) => change.doc);
-    const previousCursor = cursor;
-    if (isLive && !snapshot.empty) cursor = Math.max(cursor, getUpdatedAt(snapshot.docs.at(-1)));
-    if (changedSnapshots.length > 0 || cursor !== previousCursor) {
-      await commitFeedDocuments(context, collection, changedSnapshots, { cursor });
-    }
+    if (isLive) await storeSnapshot(snapshot);
+    wasLive = isLive;
     setLive(isLive);
     if (isLive) onLive();
   };

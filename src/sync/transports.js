@@ -1,10 +1,11 @@
-import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
+import { doc, runTransaction, serverTimestamp } from "firebase/firestore/lite";
 import { httpsCallable } from "firebase/functions";
 
 import { decodeSnapshot, encodeDocument } from "../../domain/firestoreCodec.js";
 import { createBufferedStore } from "../../domain/mutations/bufferedStore.js";
 import { groupMutations } from "../../domain/mutations/dependencies.js";
 import { getHandler } from "../../domain/mutations/registry.js";
+import { withTimeout } from "./withTimeout.js";
 
 // Both transports resolve with `{ results, documents }`, and reject when the answer is unknown.
 
@@ -15,6 +16,7 @@ export const sendThroughFunction = async ({ functions }, mutations) => {
   return (await call({ mutations })).data;
 };
 
+// The realtime client would commit these one at a time, and hold up its listeners meanwhile.
 const writePersonalDocument = (firestore, mutation) =>
   runTransaction(
     firestore,
@@ -39,7 +41,8 @@ const writePersonalDocument = (firestore, mutation) =>
 const sendPersonalGroup = async (firestore, mutations, response) => {
   for (const mutation of mutations) {
     try {
-      response.documents.push(...(await writePersonalDocument(firestore, mutation)));
+      const write = writePersonalDocument(firestore, mutation);
+      response.documents.push(...(await withTimeout(write, REQUEST_TIMEOUT_MS)));
       response.results.push({ id: mutation.id, status: "applied" });
     } catch (error) {
       if (error.code !== "permission-denied") {
@@ -56,10 +59,10 @@ const sendPersonalGroup = async (firestore, mutations, response) => {
   }
 };
 
-export const sendDirectly = async ({ firestore }, mutations) => {
+export const sendDirectly = async ({ restFirestore }, mutations) => {
   const response = { results: [], documents: [] };
   await Promise.all(
-    groupMutations(mutations).map((group) => sendPersonalGroup(firestore, group, response)),
+    groupMutations(mutations).map((group) => sendPersonalGroup(restFirestore, group, response)),
   );
   return response;
 };
