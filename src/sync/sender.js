@@ -29,7 +29,7 @@ export const startSender = ({ scope, firebase, database, queue, serverClock, eve
     // end up alone in every batch, and nothing behind it would be sent.
     let unansweredCount = 0;
     // Requests that failed without a signal say nothing about the one that has returned.
-    events.on("resume", () => {
+    events.on("online", () => {
       unansweredCount = 0;
     });
     const readBatch = async () =>

@@ -15,7 +15,8 @@ const MAX_LISTENER_DELAY_MS = 3_000;
  * A user's background work. Nothing touches the network until `start` or `startSending`.
  *
  * - `events`: "conflict" and "rejected" with the server's result; "error" for each failed attempt.
- *   "saveFailed" when a change could not be queued; "reconnect" when the listeners restart.
+ *   "saveFailed" when a change could not be queued; "reconnect" when the listeners restart;
+ *   "online" when the signal returns.
  * - `connection`: an observable `{ isOnline }`.
  * - `feedStates`: an observable whose feed marker keys are true while that listener is current.
  */
@@ -65,7 +66,9 @@ export const createSyncEngine = ({
       adapters.connectivity.subscribe((isOnline) => {
         const wasOnline = connection.getSnapshot().isOnline;
         connection.update({ isOnline });
-        if (isOnline && !wasOnline) resume();
+        if (!isOnline || wasOnline) return;
+        events.emit("online");
+        resume();
       }),
     );
     let wasInBackground = false;

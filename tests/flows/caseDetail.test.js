@@ -97,7 +97,10 @@ test("a tab whose listener is down shows its cached data under the refresh bar",
   await screen.findByText("Mercy Hospice");
   await waitFor(() => expect(screen.queryByLabelText("Refreshing")).toBeNull());
 
+  // Firestore takes up to a minute to notice a silent cut. A return to the app restarts it at once.
   phone.network.cut();
+  phone.adapters.appState.setState("background");
+  phone.adapters.appState.setState("active");
 
   expect(await screen.findByLabelText("Refreshing")).toBeOnTheScreen();
   expect(screen.getByText("Mercy Hospice")).toBeOnTheScreen();
