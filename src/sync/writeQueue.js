@@ -1,5 +1,4 @@
 import { MAX_MUTATION_LENGTH, MUTATION_SCHEMA_VERSION } from "../../domain/mutations/envelope.js";
-import { rebaseLaterEdits } from "../../domain/mutations/rebaseEdits.js";
 import { getHandler } from "../../domain/mutations/registry.js";
 import { getCasePath } from "../../domain/paths.js";
 import { readDocument } from "../storage/documents.js";
@@ -7,7 +6,6 @@ import {
   blockMutation,
   deleteMutations,
   insertMutation,
-  readQueue,
   readQueueEntry,
   replaceMutation,
 } from "../storage/queueRows.js";
@@ -19,18 +17,6 @@ const assertLength = (mutation) => {
   const length = JSON.stringify(mutation).length;
   if (length > MAX_MUTATION_LENGTH) {
     throw new Error(`Mutation length ${length} exceeds MAX_MUTATION_LENGTH ${MAX_MUTATION_LENGTH}`);
-  }
-};
-
-// They are held behind `resolution`, so none is in flight and each can keep its id.
-const rebaseHeldEdits = async (transaction, resolution, conflicts) => {
-  const entries = await readQueue(transaction);
-  const laterMutations = entries
-    .slice(entries.findIndex(({ mutation }) => mutation.id === resolution.id) + 1)
-    .filter(({ state }) => state === "waiting")
-    .map(({ mutation }) => mutation);
-  for (const mutation of rebaseLaterEdits(resolution, conflicts, laterMutations)) {
-    await replaceMutation(transaction, mutation.id, mutation);
   }
 };
 
@@ -88,7 +74,6 @@ export const createWriteQueue = ({ database, userId, adapters, serverClock }) =>
       const mutation = { ...entry.mutation, ...overrides, id: adapters.random.createId() };
       assertLength(mutation);
       await replaceMutation(transaction, mutationId, mutation);
-      await rebaseHeldEdits(transaction, mutation, entry.result.conflicts ?? []);
       await rematerialize(transaction);
     });
 
