@@ -1,9 +1,45 @@
 import { addCalendarDays } from "../../domain/calendarDate.js";
 import { getCasePath } from "../../domain/paths.js";
 
-const FIRST_NAMES = ["Alice", "Bernard", "Clara", "Dennis", "Edith", "Frank", "Grace", "Howard", "Irene"];
-const NAME_STARTS = ["Ash", "Black", "Brad", "Car", "Dun", "Fair", "Gold", "Hart", "King", "Lang", "Mar"];
-const NAME_ENDS = ["ford", "wood", "ley", "ton", "well", "man", "field", "more", "by", "er", "son", "wick", "dale"];
+const FIRST_NAMES = [
+  "Alice",
+  "Bernard",
+  "Clara",
+  "Dennis",
+  "Edith",
+  "Frank",
+  "Grace",
+  "Howard",
+  "Irene",
+];
+const NAME_STARTS = [
+  "Ash",
+  "Black",
+  "Brad",
+  "Car",
+  "Dun",
+  "Fair",
+  "Gold",
+  "Hart",
+  "King",
+  "Lang",
+  "Mar",
+];
+const NAME_ENDS = [
+  "ford",
+  "wood",
+  "ley",
+  "ton",
+  "well",
+  "man",
+  "field",
+  "more",
+  "by",
+  "er",
+  "son",
+  "wick",
+  "dale",
+];
 const LATEST_DATE = "2025-01-01";
 const CASES_PER_DAY = 4;
 

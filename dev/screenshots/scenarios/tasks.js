@@ -61,6 +61,9 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await page.getByRole("tab", { name: "Tasks", exact: true }).click();
   await press("All tasks", "tab");
   await setOffline(true);
-  await page.getByText(/^Offline/).last().waitFor();
+  await page
+    .getByText(/^Offline/)
+    .last()
+    .waitFor();
   await capture("tasks-offline");
 };
