@@ -14,8 +14,7 @@ export const formatLifeDates = ({ dob, dod }) => {
 export const formatCaseReference = ({ caseNumber }) =>
   caseNumber ? `Case ${caseNumber}` : "No case number yet";
 
-/** Joins the `parts` that are not blank. */
-export const joinDetails = (parts) => parts.filter(Boolean).join(" · ");
+export { joinDetails } from "../joinDetails.js";
 
 /** Says whose tag a failed identity check found. `holderCase` is the case of `tag`. */
 export const describeMismatch = ({ code, tag, holderCase }) => {

@@ -1,3 +1,4 @@
+import { joinDetails } from "../joinDetails.js";
 import { getCaseChildPath } from "../paths.js";
 import { defineRecord } from "../records/defineRecord.js";
 import {
@@ -51,7 +52,7 @@ export const sortContacts = (contacts) =>
 
 /** Returns "Daughter · Informant", or as much of it as applies. */
 export const formatContactRole = ({ relationship, isInformant }) =>
-  [relationship, isInformant && "Informant"].filter(Boolean).join(" · ");
+  joinDetails([relationship, isInformant && "Informant"]);
 
 /** The address is encoded, so that a stored `?` cannot add a subject or a recipient. */
 export const getEmailUrl = (email) => `mailto:${encodeURIComponent(email).replace("%40", "@")}`;

@@ -1,5 +1,6 @@
 import { formatLifeYears } from "../../../domain/age";
-import { formatCaseReference, joinDetails } from "../../../domain/custody/caseText";
+import { formatCaseReference } from "../../../domain/custody/caseText";
+import { joinDetails } from "../../../domain/joinDetails";
 import { formatPersonName } from "../../../domain/personName";
 import Card from "../common/Card";
 import DetailRow from "../common/DetailRow";

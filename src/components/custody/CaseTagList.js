@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { isCaseClosed } from "../../../domain/caseStatus";
-import { joinDetails } from "../../../domain/custody/caseText";
 import { getNextCremationStep } from "../../../domain/custody/rules";
 import {
   describeTag,
@@ -11,6 +10,7 @@ import {
   getTagIcon,
   isOnBody,
 } from "../../../domain/custody/tags";
+import { joinDetails } from "../../../domain/joinDetails";
 import ActionSheet from "../common/ActionSheet";
 import Card from "../common/Card";
 import DetailRow from "../common/DetailRow";

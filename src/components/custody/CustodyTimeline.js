@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { joinDetails } from "../../../domain/custody/caseText";
 import { canVoidEvent } from "../../../domain/custody/rules";
 import { buildTimeline } from "../../../domain/custody/timeline";
+import { joinDetails } from "../../../domain/joinDetails";
 import { getMemberName } from "../../../domain/memberName";
 import { spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { joinDetails } from "../../../domain/custody/caseText";
 import { formatDuration } from "../../../domain/custody/inCare";
 import { describeTag, formatTagCode } from "../../../domain/custody/tags";
+import { joinDetails } from "../../../domain/joinDetails";
 import { formatPersonName } from "../../../domain/personName";
 import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { joinDetails } from "../../../domain/custody/caseText";
 import { describeTag, formatTagCode } from "../../../domain/custody/tags";
+import { joinDetails } from "../../../domain/joinDetails";
 import { getMemberName } from "../../../domain/memberName";
 import { formatPersonName } from "../../../domain/personName";
 import { useCase } from "../../hooks/useDocuments";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
-import { joinDetails } from "../../../domain/custody/caseText";
 import { describeWhereabouts, getTagIcon, isOnBody } from "../../../domain/custody/tags";
+import { joinDetails } from "../../../domain/joinDetails";
 import { getMemberName } from "../../../domain/memberName";
 import { useMembers } from "../../hooks/useMembers";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";

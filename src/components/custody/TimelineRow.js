@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { joinDetails } from "../../../domain/custody/caseText";
+import { joinDetails } from "../../../domain/joinDetails";
 import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";

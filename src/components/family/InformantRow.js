@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { joinDetails } from "../../../domain/custody/caseText";
+import { joinDetails } from "../../../domain/joinDetails";
 import { useContacts } from "../../hooks/useContacts";
 import DetailRow from "../common/DetailRow";
 import CallButton from "../links/CallButton";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { joinDetails } from "../../../domain/custody/caseText";
+import { joinDetails } from "../../../domain/joinDetails";
 import { spacing } from "../../constants/theme";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { joinDetails } from "../../../domain/custody/caseText";
+import { joinDetails } from "../../../domain/joinDetails";
 import { getNotificationKind } from "../../../domain/notificationKinds";
 import { formatZonedTime } from "../../../domain/zonedTime";
 import { radius, spacing } from "../../constants/theme";

@@ -1,13 +1,10 @@
 import { useState } from "react";
 
-import {
-  formatCaseReference,
-  formatLifeDates,
-  joinDetails,
-} from "../../../domain/custody/caseText";
+import { formatCaseReference, formatLifeDates } from "../../../domain/custody/caseText";
 import { assignmentRecord } from "../../../domain/custody/records";
 import { isChecklistRequiredAt, listLocations } from "../../../domain/custody/rules";
 import { formatTagCode, isOnBody } from "../../../domain/custody/tags";
+import { joinDetails } from "../../../domain/joinDetails";
 import { formatPersonName } from "../../../domain/personName";
 import CasePickerSheet from "../../components/cases/CasePickerSheet";
 import Card from "../../components/common/Card";

@@ -1,7 +1,7 @@
-import { joinDetails } from "../../../domain/custody/caseText";
 import { voidRecord } from "../../../domain/custody/records";
 import { formatTagCode } from "../../../domain/custody/tags";
 import { buildTimeline } from "../../../domain/custody/timeline";
+import { joinDetails } from "../../../domain/joinDetails";
 import { getMemberName } from "../../../domain/memberName";
 import AlertBanner from "../../components/common/AlertBanner";
 import DetailRow from "../../components/common/DetailRow";
