@@ -38,7 +38,7 @@ export const linkDependencies = (mutations) => {
   });
 };
 
-const getLockKeys = (mutation) => {
+export const getLockKeys = (mutation) => {
   const handler = getHandler(mutation);
   return [
     mutation.id,

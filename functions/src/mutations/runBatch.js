@@ -1,7 +1,8 @@
 import { logger } from "firebase-functions";
 
-import { groupMutations } from "../../../domain/mutations/dependencies.js";
+import { getLockKeys, groupMutations } from "../../../domain/mutations/dependencies.js";
 import { admitMutation } from "./admitMutation.js";
+import { runExclusive } from "./runExclusive.js";
 import { runGroup } from "./runGroup.js";
 
 const deferGroup = (group, error) => {
@@ -17,7 +18,9 @@ export const runBatch = async ({ firestore, author, mutations, receivedAt }) => 
 
   const groupResponses = await Promise.all(
     groupMutations(admittedMutations).map((group) =>
-      runGroup({ firestore, author, receivedAt }, group).catch((error) => deferGroup(group, error)),
+      runExclusive(group.flatMap(getLockKeys), () =>
+        runGroup({ firestore, author, receivedAt }, group),
+      ).catch((error) => deferGroup(group, error)),
     ),
   );
 
