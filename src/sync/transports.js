@@ -5,6 +5,8 @@ import { decodeSnapshot, encodeDocument } from "../../domain/firestoreCodec.js";
 import { createBufferedStore } from "../../domain/mutations/bufferedStore.js";
 import { groupMutations } from "../../domain/mutations/dependencies.js";
 import { getHandler } from "../../domain/mutations/registry.js";
+import { isTokenCurrent } from "../../domain/twoFactor.js";
+import { fetchUser } from "./fetchUser.js";
 import { withTimeout } from "./withTimeout.js";
 
 // Both transports resolve with `{ results, documents }`, and reject when the answer is unknown.
@@ -59,10 +61,24 @@ const sendPersonalGroup = async (firestore, mutations, response) => {
   }
 };
 
-export const sendDirectly = async ({ restFirestore }, mutations) => {
+// The rules refuse an outdated token as they refuse a write, but it must fail no mutation.
+const assertTokenIsCurrent = async (firebase, claims) => {
+  const user = await fetchUser(firebase);
+  if (user && isTokenCurrent(claims, user)) return;
+  const message = `The token of user ${claims.sub} is no longer current`;
+  throw Object.assign(new Error(message), { code: "permission-denied" });
+};
+
+export const sendDirectly = async (firebase, mutations) => {
+  const { auth, restFirestore } = firebase;
+  // Read before the writes: the token may be replaced while they are being refused.
+  const { claims } = await auth.currentUser.getIdTokenResult();
   const response = { results: [], documents: [] };
   await Promise.all(
     groupMutations(mutations).map((group) => sendPersonalGroup(restFirestore, group, response)),
   );
+  if (response.results.some(({ status }) => status === "rejected")) {
+    await assertTokenIsCurrent(firebase, claims);
+  }
   return response;
 };
