@@ -16,12 +16,8 @@ export function getDevPortOffset() {
   return offset;
 }
 
-export function getTestPortOffset() {
-  return getDevPortOffset() + TEST_PORT_OFFSET;
-}
-
 export function getTestPorts() {
-  return getPorts(getTestPortOffset());
+  return getPorts(getDevPortOffset() + TEST_PORT_OFFSET);
 }
 
 /** Returns the variables that point the Admin SDK at the emulators and at nothing else. */

@@ -5,7 +5,7 @@ import net from "node:net";
 import path from "node:path";
 import { HOST } from "../ports.js";
 
-export function findExecutable(name) {
+function findExecutable(name) {
   return process.env.PATH.split(path.delimiter)
     .map((directory) => path.join(directory, name))
     .find((file) => existsSync(file));

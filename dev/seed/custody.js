@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { COMPLETE_CHECKLIST } from "./cremationChecklist.js";
 import { HOUR_MS } from "./seeder.js";
 
 const RING_CODE = "FH-00124";
@@ -15,19 +16,7 @@ const listRemovalSteps = (placeOfDeath, cooler) => [
 
 const createMoveStep = (hours, location) => [hours, "priya", "checkInTag", { location }];
 
-const createCremationStep = (hours) => [
-  hours,
-  "priya",
-  "sendToCremation",
-  {
-    pacemaker: "no",
-    isAuthorised: true,
-    hasPermit: true,
-    areBelongingsChecked: true,
-    isInHouse: true,
-    location: "Crematory",
-  },
-];
+const createCremationStep = (hours) => [hours, "priya", "sendToCremation", COMPLETE_CHECKLIST];
 
 const createRemainsStep = (hours, code, discNumber) => [
   hours,

@@ -5,6 +5,7 @@ import { updateReplyState } from "../../domain/mutations/replyState.js";
 import { storeInboundMessage } from "../../functions/src/portal/inboundMessage.js";
 import { createMessageEvent } from "../../functions/src/portal/relayMessage.js";
 import { runStoreTransaction } from "../../functions/src/portal/serverStore.js";
+import { createReceivedEvent } from "../standIns/inboundEvents.js";
 import { storePortalEvent } from "../standIns/portalStore.js";
 import { TEST_LOGINS } from "../testLogins.js";
 
@@ -74,16 +75,14 @@ const seedContacts = ({ apply }, { id: caseId, orgId, directorId, openedAt }) =>
 
 const seedInbound = async (firestore, { id: caseId }, { body, sentAt }) => {
   const [[senderName]] = CONTACTS[caseId];
-  const event = {
-    type: "message.received",
-    id: randomUUID(),
-    version: 1,
+  const event = createReceivedEvent({
     caseId,
     senderName,
     body,
-  };
+    sentAt: new Date(sentAt).toISOString(),
+  });
   await storeInboundMessage(firestore, { ...event, sentAt }, sentAt);
-  await storePortalEvent(firestore, { ...event, sentAt: new Date(sentAt).toISOString() });
+  await storePortalEvent(firestore, event);
 };
 
 // Written in its final state, because the relay would deliver a queued reply.

@@ -1,11 +1,9 @@
 import { decodeSnapshot } from "../../domain/firestoreCodec.js";
 import { CASE_RECORD_ID, getCasePath, getCaseRecordPath } from "../../domain/paths.js";
 import { vitalsRecord } from "../../domain/vitals.js";
-import { createFirebaseConfig } from "../environment.js";
+import { getAuthUrl, getFunctionUrl } from "../emulatorUrls.js";
 import { createMutation } from "../mutations.js";
-import { HOST } from "../ports.js";
 import { createCaseRoutes } from "./caseRoutes.js";
-import { getFunctionUrl } from "./functionUrl.js";
 import { sendJson, streamSnapshots } from "./httpServer.js";
 
 const FIELD_NAMES = ["firstName", "middleName", "lastName", "dob", "dod", "placeOfDeath"];
@@ -45,11 +43,10 @@ export const createOfficeRoutes = ({ auth, firestore, ports }) => {
   };
 
   const createIdToken = async (userId) => {
-    const { apiKey } = createFirebaseConfig(ports).options;
-    const { idToken } = await postJson(
-      `http://${HOST}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=${apiKey}`,
-      { token: await auth.createCustomToken(userId), returnSecureToken: true },
-    );
+    const { idToken } = await postJson(getAuthUrl(ports, "signInWithCustomToken"), {
+      token: await auth.createCustomToken(userId),
+      returnSecureToken: true,
+    });
     return idToken;
   };
 

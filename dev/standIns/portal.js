@@ -1,10 +1,8 @@
-import { randomUUID } from "node:crypto";
-
-import { createSignedHeaders, getSignatureError } from "../../functions/src/portal/signature.js";
+import { getSignatureError } from "../../functions/src/portal/signature.js";
 import { PORTAL_SIGNING_KEY } from "../environment.js";
 import { createCaseRoutes } from "./caseRoutes.js";
-import { getFunctionUrl } from "./functionUrl.js";
 import { sendJson, streamSnapshots } from "./httpServer.js";
+import { createReceivedEvent, postSignedEvent } from "./inboundEvents.js";
 import {
   decodeThread,
   getThreadReference,
@@ -28,21 +26,8 @@ export const createPortalRoutes = ({ firestore, ports }) => {
 
   const sendFamilyMessage = async ({ caseId, rawBody }, response) => {
     const { senderName, body } = JSON.parse(rawBody);
-    const event = {
-      type: "message.received",
-      id: randomUUID(),
-      version: 1,
-      caseId,
-      senderName,
-      body,
-      sentAt: new Date().toISOString(),
-    };
-    const eventJson = JSON.stringify(event);
-    const webhookResponse = await fetch(getFunctionUrl(ports, "portalWebhook"), {
-      method: "POST",
-      headers: createSignedHeaders(PORTAL_SIGNING_KEY, eventJson, Date.now()),
-      body: eventJson,
-    });
+    const event = createReceivedEvent({ caseId, senderName, body });
+    const webhookResponse = await postSignedEvent(ports, event);
     if (webhookResponse.ok) await storePortalEvent(firestore, event);
     sendJson(response, webhookResponse.status, await webhookResponse.json());
   };

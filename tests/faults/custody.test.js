@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { getTagPath } from "../../domain/custody/tags.js";
 import { getCasePath } from "../../domain/paths.js";
 import { assignTag, checkInTag } from "../../src/services/scanEvents.js";
@@ -10,7 +12,7 @@ import { lookUpTag } from "../../src/services/tags.js";
 import { readDocument } from "../../src/storage/documents.js";
 import { readQueue } from "../../src/storage/queueRows.js";
 import { upsertDocuments } from "../../src/sync/serverDocuments.js";
-import { createTrackedCase, HOUR_MS } from "../support/custody.js";
+import { createTrackedCase } from "../support/custody.js";
 import { createDevice } from "../support/device.js";
 import { createTeam } from "../support/mutations.js";
 import { openSession, waitUntilLive, waitUntilSent } from "../support/session.js";
@@ -45,7 +47,7 @@ afterEach(async () => {
 });
 
 test("an offline scan from a phone that is 21 hours fast yields to a later scan", async () => {
-  device.adapters.clock.setOffset(21 * HOUR_MS);
+  device.adapters.clock.setOffset(21 * millisecondsInHour);
   await tagDecedent(margaret);
   await waitUntilSent(session);
   device.goOffline();

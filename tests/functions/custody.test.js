@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { millisecondsInHour } from "date-fns/constants";
 
 import { getAdmin } from "../support/backend.js";
-import { createTrackedCase, HOUR_MS } from "../support/custody.js";
+import { createTrackedCase } from "../support/custody.js";
 import { createTeam } from "../support/mutations.js";
 
-const setHoursAgo = (hourCount) => ({ createdAt: Date.now() - hourCount * HOUR_MS });
+const setHoursAgo = (hourCount) => ({ createdAt: Date.now() - hourCount * millisecondsInHour });
 
 let team;
 let staff;
@@ -156,7 +157,10 @@ describe("a tagged decedent", () => {
     await director.apply(margaret.createCheckIn({ location: "Chapel" }, setHoursAgo(1)));
 
     await staff.apply(
-      margaret.createCheckIn({}, { ...setHoursAgo(2 - 21), clockOffsetMs: -21 * HOUR_MS }),
+      margaret.createCheckIn(
+        {},
+        { ...setHoursAgo(2 - 21), clockOffsetMs: -21 * millisecondsInHour },
+      ),
     );
 
     expect((await margaret.readTag()).lastLocation).toBe("Chapel");

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { COMPLETE_CHECKLIST } from "../../dev/seed/cremationChecklist.js";
 import { createMutation } from "../../dev/mutations.js";
 import { getHandler, MUTATION_TYPES } from "../../domain/mutations/registry.js";
 import { callFunction } from "../support/backend.js";
-import { COMPLETE_CHECKLIST } from "../support/custody.js";
 import { createMember, createTeam } from "../support/mutations.js";
 
 // A `documentId` that the test generates.

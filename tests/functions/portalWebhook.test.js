@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { getFunctionUrl } from "../../dev/emulatorUrls.js";
+import { getTestPorts } from "../../dev/environment.js";
 import { MAX_BODY_BYTES } from "../../functions/src/portal/webhook.js";
-import { getAdmin, getFunctionUrl } from "../support/backend.js";
+import { getAdmin } from "../support/backend.js";
 import {
   createMember,
   createTeam,
@@ -153,7 +155,7 @@ test.each([
   ["GET", 405],
   ["POST", 401],
 ])("an empty %s request gets %i", async (method, statusCode) => {
-  const response = await fetch(getFunctionUrl("portalWebhook"), { method });
+  const response = await fetch(getFunctionUrl(getTestPorts(), "portalWebhook"), { method });
 
   expect(response.status).toBe(statusCode);
 });

@@ -1,10 +1,11 @@
+import { getFunctionUrl } from "../../dev/emulatorUrls.js";
+import { getTestPorts } from "../../dev/environment.js";
 import { resetEnrolment } from "../../scripts/provisioning/resetEnrolment.js";
 import {
   callFunction,
   createOrganisation,
   createUser,
   getAdmin,
-  getFunctionUrl,
   getIdToken,
 } from "../support/backend.js";
 import { enableTwoFactor, getNextCode, getTwoFactorIdToken } from "../support/twoFactor.js";
@@ -23,7 +24,7 @@ const createTwoFactorUser = async () => {
 };
 
 test("the tables below list every deployed callable", async () => {
-  const response = await fetch(new URL("/backends", getFunctionUrl("verifyTotp")));
+  const response = await fetch(new URL("/backends", getFunctionUrl(getTestPorts(), "verifyTotp")));
   const { backends } = await response.json();
 
   const deployedNames = backends

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { connectAdmin } from "../../dev/admin.js";
 import { createFirebaseConfig, getTestPorts } from "../../dev/environment.js";
-import { FUNCTIONS_REGION, HOST, PROJECT_ID } from "../../dev/ports.js";
+import { getAuthUrl, getFunctionUrl } from "../../dev/emulatorUrls.js";
 import { saveOrganisation } from "../../scripts/provisioning/saveOrganisation.js";
 import { saveAccount, saveMembership } from "../../scripts/provisioning/saveUser.js";
 
@@ -34,10 +34,6 @@ export function getFirebaseConfig() {
 
 export function getAdmin() {
   return connectAdmin(getTestPorts());
-}
-
-export function getFunctionUrl(name) {
-  return `http://${HOST}:${getTestPorts().functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
 }
 
 /** Creates an organisation with a unique id, and returns its fields with that `id`. */
@@ -86,11 +82,11 @@ export async function revokeCreatedUsers() {
 
 /** Signs in with the password, so the token has no second-factor claim. */
 export async function getIdToken({ email, password }) {
-  const { options, emulators } = getFirebaseConfig();
-  const { idToken, error } = await postJson(
-    `http://${HOST}:${emulators.authPort}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=${options.apiKey}`,
-    { email, password, returnSecureToken: true },
-  );
+  const { idToken, error } = await postJson(getAuthUrl(getTestPorts(), "signInWithPassword"), {
+    email,
+    password,
+    returnSecureToken: true,
+  });
   if (error) throw new Error(`Sign-in as ${email} failed: ${error.message}`);
   return idToken;
 }
@@ -99,9 +95,13 @@ export async function getIdToken({ email, password }) {
  * Calls a callable function, signed out when `idToken` is omitted, and returns its result. A
  * refusal rejects with the client SDK's `code` (such as "functions/permission-denied") and `details`.
  */
-export async function callFunction(name, data, idToken) {
+export async function callFunction(name, data, idToken, ports = getTestPorts()) {
   const headers = idToken ? { Authorization: `Bearer ${idToken}` } : {};
-  const { result, error } = await postJson(getFunctionUrl(name), { data: data ?? null }, headers);
+  const { result, error } = await postJson(
+    getFunctionUrl(ports, name),
+    { data: data ?? null },
+    headers,
+  );
   if (error) {
     const code = `functions/${error.status.toLowerCase().replaceAll("_", "-")}`;
     throw Object.assign(new Error(error.message), { code, details: error.details });

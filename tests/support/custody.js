@@ -1,19 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { millisecondsInHour } from "date-fns/constants";
 
+import { COMPLETE_CHECKLIST } from "../../dev/seed/cremationChecklist.js";
 import { getTagPath } from "../../domain/custody/tags.js";
 import { sortEvents } from "../../domain/custody/tagState.js";
 import { createTeam, listServerDocuments, readServerDocument } from "./mutations.js";
-
-export const HOUR_MS = 3_600_000;
-
-export const COMPLETE_CHECKLIST = {
-  pacemaker: "no",
-  isAuthorised: true,
-  hasPermit: true,
-  areBelongingsChecked: true,
-  isInHouse: true,
-  location: "Crematory",
-};
 
 /**
  * A new case with builders for its custody changes. Each takes the fields that differ from the
@@ -58,6 +49,8 @@ export const createTrackedCase = async ({ orgId, director }, caseFields) => {
 export const createTeamWithTaggedCase = async (caseFields) => {
   const team = await createTeam();
   const trackedCase = await createTrackedCase(team, caseFields);
-  await team.staff.apply(trackedCase.createAssignment({}, { createdAt: Date.now() - 5 * HOUR_MS }));
+  await team.staff.apply(
+    trackedCase.createAssignment({}, { createdAt: Date.now() - 5 * millisecondsInHour }),
+  );
   return { ...team, ...trackedCase };
 };

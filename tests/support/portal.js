@@ -1,26 +1,19 @@
-import { randomUUID } from "node:crypto";
-
-import { PORTAL_SIGNING_KEY } from "../../dev/environment.js";
+import { getTestPorts } from "../../dev/environment.js";
+import { createReceivedEvent, postSignedEvent } from "../../dev/standIns/inboundEvents.js";
 import { readPortalThread, setPortalFailing } from "../../dev/standIns/portalStore.js";
-import { createSignedHeaders } from "../../functions/src/portal/signature.js";
-import { getAdmin, getFunctionUrl } from "./backend.js";
+import { getAdmin } from "./backend.js";
 
-export const createInboundEvent = (caseId, fields) => ({
-  type: "message.received",
-  id: randomUUID(),
-  version: 1,
-  caseId,
-  senderName: "Claire O’Neill",
-  body: "Is there room for a photo table?",
-  sentAt: new Date().toISOString(),
-  ...fields,
-});
+export const createInboundEvent = (caseId, fields) =>
+  createReceivedEvent({
+    caseId,
+    senderName: "Claire O’Neill",
+    body: "Is there room for a photo table?",
+    ...fields,
+  });
 
 /** Posts `event` as the portal does, and resolves with `{ statusCode, ...responseBody }`. */
-export const postToWebhook = async (event, { key = PORTAL_SIGNING_KEY, now = Date.now() } = {}) => {
-  const body = JSON.stringify(event);
-  const headers = createSignedHeaders(key, body, now);
-  const response = await fetch(getFunctionUrl("portalWebhook"), { method: "POST", headers, body });
+export const postToWebhook = async (event, signingOptions) => {
+  const response = await postSignedEvent(getTestPorts(), event, signingOptions);
   return { statusCode: response.status, ...(await response.json()) };
 };
 

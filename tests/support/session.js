@@ -14,8 +14,11 @@ export const createSession = ({ adapters, firebaseConfig }, user) =>
     userId: user.id,
   });
 
+export const signInSession = (session, { email, password }) =>
+  signInWithEmailAndPassword(session.getFirebase().auth, email, password);
+
 export const startSession = async (session, user) => {
-  await signInWithEmailAndPassword(session.getFirebase().auth, user.email, user.password);
+  await signInSession(session, user);
   session.sync.start();
 };
 

@@ -1,6 +1,8 @@
+import { getAuthUrl } from "../../dev/emulatorUrls.js";
+import { getTestPorts } from "../../dev/environment.js";
 import { TWO_FACTOR_SECRET, seedTwoFactor } from "../../dev/seed/twoFactor.js";
 import { generateTotpCode } from "../../dev/totpCode.js";
-import { callFunction, getAdmin, getFirebaseConfig, getIdToken } from "./backend.js";
+import { callFunction, getAdmin, getIdToken } from "./backend.js";
 
 const STEP_MS = 30_000;
 
@@ -16,15 +18,11 @@ export const getExpiredCode = (secret = TWO_FACTOR_SECRET) =>
   generateTotpCode(secret, Date.now() - 3 * STEP_MS);
 
 export async function exchangeCustomToken(customToken) {
-  const { options, emulators } = getFirebaseConfig();
-  const response = await fetch(
-    `http://${emulators.host}:${emulators.authPort}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=${options.apiKey}`,
-    {
-      method: "POST",
-      headers: { "Content-Type": "application/json" },
-      body: JSON.stringify({ token: customToken, returnSecureToken: true }),
-    },
-  );
+  const response = await fetch(getAuthUrl(getTestPorts(), "signInWithCustomToken"), {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body: JSON.stringify({ token: customToken, returnSecureToken: true }),
+  });
   return (await response.json()).idToken;
 }
 

@@ -5,7 +5,7 @@ import fc from "fast-check";
 // `{ device, ledger, taggedCase, caseIds, notes, beforeRelaunch }`. Every value that an
 // operation saves is unique, and enters the ledger once the device has confirmed it.
 
-export const EDITED_FIELDS = ["placeOfDeath", "countyOfDeath"];
+const EDITED_FIELDS = ["placeOfDeath", "countyOfDeath"];
 
 const createValue = () => randomUUID().replaceAll("-", "");
 
