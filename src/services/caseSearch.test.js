@@ -57,6 +57,26 @@ test("a name that starts with the text ranks above one that contains it", async 
   expect(getIds((await search("mit")).cases)).toEqual(["mitchell", "smith"]);
 });
 
+test("an old name that starts with the text ranks above a page of later ones that contain it", async () => {
+  await cache.storeCases({
+    lateSmith: { lastName: "Smith", status: "closed", dod: "2025-01-02" },
+    earlySmith: { lastName: "Smith", status: "closed", dod: "2025-01-01" },
+    mitchell: { lastName: "Mitchell", status: "closed", dod: "2020-01-01" },
+  });
+
+  expect(getIds((await search("mit", { limit: 2 })).cases)).toEqual(["mitchell", "smith"]);
+});
+
+test("a typo in each half of a name finds it", async () => {
+  await cache.storeCases({ gonzalez: { lastName: "Gonzalez" }, morales: { lastName: "Morales" } });
+
+  expect(getIds((await search("gonsales")).cases)).toEqual(["gonzalez"]);
+});
+
+test("a pasted word of 10,000 letters matches nothing", async () => {
+  expect((await search("ab".repeat(5_000))).cases).toEqual([]);
+});
+
 test("an open case ranks above a later closed one", async () => {
   await cache.storeCases({ closed: { lastName: "Smith", status: "closed", dod: "2025-06-01" } });
 
