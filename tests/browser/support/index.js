@@ -1,7 +1,7 @@
 import { revokeCreatedUsers } from "../../support/backend.js";
 import { launchBrowser } from "./browser.js";
 
-export { signIn, submitSignIn } from "./browser.js";
+export { signIn } from "./browser.js";
 
 // Importing this module gives the test file one browser, and closes each test's devices after it.
 let browser;
