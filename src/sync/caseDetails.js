@@ -27,10 +27,11 @@ const PREFETCHED = "prefetched";
 
 const fetchPage = async (context, collection, caseId, position) => {
   const { pageSize, sortField } = COLLECTIONS[collection];
-  const docs = await fetchSnapshots(
+  const snapshots = await fetchSnapshots(
     createCaseDetailPageQuery(context, collection, caseId, position),
   );
-  const isLastPage = docs.length < pageSize;
+  const docs = snapshots.slice(0, pageSize);
+  const isLastPage = snapshots.length <= pageSize;
   const nextPosition = isLastPage ? null : getPagePosition(docs.at(-1), collection, sortField);
   return { docs, collection, caseIds: [caseId], nextPosition };
 };

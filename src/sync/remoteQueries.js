@@ -62,12 +62,13 @@ export const createBackfillQuery = (source, collection, position, pageSize) =>
 export const createCaseDetailsQuery = (source, collection, caseIds) =>
   createQuery(source, collection, rest.where("caseId", "in", caseIds));
 
+/** Asks for one document more than a page, which shows whether an older page exists. */
 export const createCaseDetailPageQuery = (source, collection, caseId, position) => {
   const { sortField, pageSize } = COLLECTIONS[collection];
   return createQuery(
     source,
     collection,
     rest.where("caseId", "==", caseId),
-    ...getPageConstraints(sortField, position, pageSize),
+    ...getPageConstraints(sortField, position, pageSize + 1),
   );
 };
