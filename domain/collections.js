@@ -10,6 +10,7 @@ const DETAIL_PAGE_SIZE = 30;
  * - `openFilter`: the documents that the first sync fetches before all others.
  * - `backfillLimit`: how many further documents the first sync fetches, newest first.
  * - `isCaseDetail`: existing documents are fetched case by case, `pageSize` at a time if set.
+ * - `isCaseRecord`: a case has one document in it.
  * - `isOnDemand`: no listener and no prefetch; fetched whenever a screen asks.
  * - `sortField`: orders pages, and fills the `sort_at` column in SQLite.
  */
@@ -46,10 +47,10 @@ export const COLLECTIONS = {
   },
   readMarkers: { isPersonal: true, backfillLimit: Infinity },
   preferences: { isPersonal: true, backfillLimit: Infinity },
-  vitals: { isNested: true, isCaseDetail: true },
-  demographics: { isNested: true, isCaseDetail: true },
-  service: { isNested: true, isCaseDetail: true },
-  intake: { isNested: true, isCaseDetail: true },
+  vitals: { isNested: true, isCaseDetail: true, isCaseRecord: true },
+  demographics: { isNested: true, isCaseDetail: true, isCaseRecord: true },
+  service: { isNested: true, isCaseDetail: true, isCaseRecord: true },
+  intake: { isNested: true, isCaseDetail: true, isCaseRecord: true },
   family: { isNested: true, isCaseDetail: true, sortField: "createdAt" },
   scanEvents: { isCaseDetail: true, sortField: "at" },
   notes: { isNested: true, isCaseDetail: true, pageSize: DETAIL_PAGE_SIZE, sortField: "createdAt" },
@@ -69,4 +70,8 @@ export const LIVE_COLLECTIONS = Object.keys(COLLECTIONS).filter(
 
 export const PREFETCHED_COLLECTIONS = LIVE_COLLECTIONS.filter(
   (collection) => COLLECTIONS[collection].isCaseDetail,
+);
+
+export const CASE_RECORD_COLLECTIONS = LIVE_COLLECTIONS.filter(
+  (collection) => COLLECTIONS[collection].isCaseRecord,
 );

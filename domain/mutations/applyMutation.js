@@ -5,7 +5,7 @@ import { getHandler } from "./registry.js";
 export const applyMutation = async (store, mutation, context) => {
   const handler = getHandler(mutation);
   await handler.apply(store, mutation, context);
-  if (mutation.caseId && !handler.isPersonal) {
+  if (mutation.caseId && !handler.isPersonal && !handler.isCaseRecord) {
     await store.update(getCasePath(mutation.caseId), { updatedAt: context.time });
   }
 };

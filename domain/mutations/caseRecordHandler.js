@@ -18,13 +18,16 @@ export const createCaseRecordHandler = ({ title, collection, record, summaryFiel
     title,
     record,
     getPath,
+    isCaseRecord: true,
     validate: async (store, mutation, context) =>
       validateRecordEdit(record, await store.get(getPath(mutation)), mutation, context),
     apply: async (store, mutation, context) => {
       const { orgId, caseId, changedFields } = mutation;
       const document = (await store.get(getPath(mutation))) ?? { orgId, caseId };
       store.set(getPath(mutation), mergeRecordEdit(document, changedFields, context));
-      await store.update(getCasePath(caseId), pickSummaryValues(summaryFields, changedFields));
+      const summaryValues = pickSummaryValues(summaryFields, changedFields);
+      if (Object.keys(summaryValues).length === 0) return;
+      await store.update(getCasePath(caseId), summaryValues);
     },
   };
 };

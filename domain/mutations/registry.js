@@ -15,6 +15,8 @@ import { taskHandlers } from "./handlers/tasks.js";
  * - `getPath(mutation)`: the document that the mutation creates or edits.
  * - `isCreation`: that document must not exist yet. It stays visible when the mutation fails.
  * - `isPersonal`: the phone writes the document itself, and only `apply` runs.
+ * - `isCaseRecord`: the case document is written only if a summary field changes, since every
+ *   phone reads each write to it. Any other mutation of a case writes the case document.
  * - `isCaseOptional`: `caseId` may be null. `allowsClosedCase`: accepted on a closed case.
  * - `getLockKeys(mutation)`: further resources; mutations that share one share a transaction.
  *   Like `getPath` it gets unvalidated `changedFields`, and a throw would fail the whole batch.

@@ -1,6 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { CASE_RECORD_COLLECTIONS } from "../../domain/collections";
 import { CASE_PAGE_SIZE, readCaseCacheState, readCaseList } from "../services/caseList";
 import { CASE_ROW_COLLECTIONS } from "../services/caseRows";
 import { getSearchWords, searchCases } from "../services/caseSearch";
@@ -19,7 +20,8 @@ const usePagedCases = (key, read) => {
   const { data } = useLocalQuery({
     queryKey: ["caseList", key, limit],
     read: (session) => read(session, limit),
-    watches: { collections: CASE_ROW_COLLECTIONS },
+    // A record's edit moves its case in the order by last update.
+    watches: { collections: [...CASE_ROW_COLLECTIONS, ...CASE_RECORD_COLLECTIONS] },
     placeholderData: keepPreviousData,
     gcTime: UNUSED_RESULT_LIFETIME_MS,
   });

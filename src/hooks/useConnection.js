@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-import { getFeedMarkerKey } from "../storage/syncMarkers";
+import { areFeedsLive } from "../sync/feeds";
 import { useOrganisation } from "./useOrganisation";
 import { useSession } from "./useSession";
 
@@ -9,14 +9,11 @@ export const useIsOnline = () => {
   return useSyncExternalStore(connection.subscribe, () => connection.getSnapshot().isOnline);
 };
 
-/** True while the listeners on all `collections` are connected and have delivered everything. */
 export const useAreFeedsLive = (collections) => {
   const { feedStates } = useSession().sync;
   const orgId = useOrganisation().id;
   return useSyncExternalStore(feedStates.subscribe, () =>
-    collections.every(
-      (collection) => feedStates.getSnapshot()[getFeedMarkerKey(orgId, collection)],
-    ),
+    areFeedsLive(feedStates, orgId, collections),
   );
 };
 

@@ -2,6 +2,7 @@ import { DEFAULT_CASE_LIST_VIEW } from "../../domain/caseListView.js";
 import { getIds, openCaseCache, ORG_ID, USER_ID } from "../../tests/support/caseCache.js";
 import { createCaseSummaries } from "../../tests/support/sampleCases.js";
 import { CASE_PAGE_SIZE, readCaseList } from "./caseList.js";
+import { createCaseRecordChange } from "./caseRecords.js";
 import { listPinnedCaseIds, MAX_PIN_COUNT, pinCase, unpinCase } from "./pins.js";
 
 let cache;
@@ -49,6 +50,41 @@ describe("order and filters", () => {
     await cache.storeCases(Object.fromEntries(statuses.map((status) => [status, { status }])));
 
     expect(getIds((await readList({ statusFilter })).cases).sort()).toEqual(expectedIds);
+  });
+
+  describe("the updated sort", () => {
+    const storeEditedVitals = () =>
+      storeCaseDocument("cases/case/vitals/main", { causeOfDeath: "Stroke", updatedAt: 3 });
+    const storeCases = () => cache.storeCases({ case: { updatedAt: 1 }, other: { updatedAt: 2 } });
+    const listIds = async () => getIds((await readList({ sort: "updated" })).cases);
+
+    test("counts a record's edit that arrives after its case", async () => {
+      await storeCases();
+      await storeEditedVitals();
+
+      expect(await listIds()).toEqual(["case", "other"]);
+    });
+
+    test("counts a record's edit that arrives before its case", async () => {
+      await storeEditedVitals();
+      await storeCases();
+
+      expect(await listIds()).toEqual(["case", "other"]);
+    });
+
+    test("does not count a discarded edit", async () => {
+      await storeCases();
+      const change = createCaseRecordChange({
+        orgId: ORG_ID,
+        caseId: "case",
+        collection: "vitals",
+        changedFields: { causeOfDeath: "Stroke" },
+      });
+      const [mutation] = await cache.session.queue.enqueue(change);
+      await cache.session.queue.discard(mutation.id);
+
+      expect(await listIds()).toEqual(["other", "case"]);
+    });
   });
 
   test("the case type filter lists only its types", async () => {

@@ -1,3 +1,4 @@
+import { CASE_RECORD_COLLECTIONS } from "../../domain/collections.js";
 import { getNameKey } from "../../domain/duplicateCases.js";
 import { normalizeSearchText } from "../../domain/searchText.js";
 import { replaceRows } from "./replaceRows.js";
@@ -30,4 +31,20 @@ export const updateCaseIndex = async (transaction, caseSummaries, removedCaseIds
   for (const caseId of removedCaseIds) {
     await transaction.run("DELETE FROM case_index WHERE id = ?", [caseId]);
   }
+};
+
+/** An edit to a record may leave the case document unchanged, and still counts as an update. */
+export const indexRecordUpdates = async (transaction, caseIds) => {
+  if (caseIds.length === 0) return;
+  await transaction.run(
+    `UPDATE case_index SET updated_at = records.updated_at
+     FROM (
+       SELECT case_id, max(data ->> 'updatedAt') AS updated_at FROM documents
+       WHERE case_id IN (SELECT value FROM json_each(?))
+         AND collection IN (SELECT value FROM json_each(?))
+       GROUP BY case_id
+     ) AS records
+     WHERE id = records.case_id AND case_index.updated_at < records.updated_at`,
+    [JSON.stringify(caseIds), JSON.stringify(CASE_RECORD_COLLECTIONS)],
+  );
 };

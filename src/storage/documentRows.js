@@ -1,6 +1,6 @@
 import { COLLECTIONS } from "../../domain/collections.js";
 import { parsePath } from "../../domain/paths.js";
-import { updateCaseIndex } from "./caseIndex.js";
+import { indexRecordUpdates, updateCaseIndex } from "./caseIndex.js";
 import { replaceRows } from "./replaceRows.js";
 
 // An entry is `{ path, server, pending }`: the server's document and the materialised copy,
@@ -63,6 +63,7 @@ const recordChanges = (transaction, entry, previousEntry) => {
 };
 
 const isCase = ({ path }) => parsePath(path).collection === "cases";
+const isCaseRecord = ({ path }) => COLLECTIONS[parsePath(path).collection]?.isCaseRecord;
 const isListed = ({ server, pending }) =>
   Boolean(pending ?? server) && !(pending ?? server).isDeleted;
 
@@ -79,6 +80,12 @@ export const writeEntries = async (transaction, entries, previousEntries) => {
     transaction,
     caseEntries.filter(isListed).map(({ server, pending }) => pending ?? server),
     caseEntries.filter((entry) => !isListed(entry)).map(({ path }) => parsePath(path).id),
+  );
+  await indexRecordUpdates(
+    transaction,
+    storedEntries
+      .filter((entry) => isCase(entry) || isCaseRecord(entry))
+      .map(({ server, pending }) => getCaseId(pending ?? server)),
   );
   for (const entry of entries) recordChanges(transaction, entry, previousEntries.get(entry.path));
 };

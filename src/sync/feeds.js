@@ -1,4 +1,4 @@
-import { COLLECTIONS } from "../../domain/collections.js";
+import { COLLECTIONS, LIVE_COLLECTIONS } from "../../domain/collections.js";
 import { decodeSnapshot } from "../../domain/firestoreCodec.js";
 import { getFeedMarkerKey, readMarker, SYNC_MARKERS, writeMarker } from "../storage/syncMarkers.js";
 import { commitInScope, listen } from "./listen.js";
@@ -18,6 +18,10 @@ import { storeDocuments } from "./serverDocuments.js";
 // Server timestamps are not in commit order, so a listener starts this much before its cursor.
 const CURSOR_OVERLAP_MS = 30_000;
 const BACKFILL_PAGE_SIZE = 250;
+
+/** True while the listeners on all `collections` are connected and have delivered everything. */
+export const areFeedsLive = (feedStates, orgId, collections = LIVE_COLLECTIONS) =>
+  collections.every((collection) => feedStates.getSnapshot()[getFeedMarkerKey(orgId, collection)]);
 
 const readFeedMarker = ({ database, orgId }, collection) =>
   readMarker(database, getFeedMarkerKey(orgId, collection));

@@ -5,7 +5,7 @@ import { createBufferedStore } from "../../domain/mutations/bufferedStore.js";
 import { createMutationContext } from "../../domain/mutations/context.js";
 import { resolveFieldConflicts } from "../../domain/mutations/fieldConflicts.js";
 import { getHandler } from "../../domain/mutations/registry.js";
-import { getOrganisationPath, getUserPath } from "../../domain/paths.js";
+import { getCasePath, getOrganisationPath, getUserPath } from "../../domain/paths.js";
 import { readEntries, readPendingEntries, writeEntries } from "../storage/documentRows.js";
 import { queryDocuments } from "../storage/documents.js";
 import { readQueue } from "../storage/queueRows.js";
@@ -35,7 +35,11 @@ const applyToStore = async (store, mutation, syncState) => {
   const context = createMutationContext({ mutation, organisation, author });
   await applyMutation(mutationStore, mutation, context);
 
-  const targetPath = getHandler(mutation).getPath(mutation);
+  const handler = getHandler(mutation);
+  // The case's row shows the sync state of its records, also when no summary field changes.
+  if (handler.isCaseRecord) await mutationStore.update(getCasePath(mutation.caseId), {});
+
+  const targetPath = handler.getPath(mutation);
   for (const document of mutationStore.getWrites()) {
     const isFailed = document.path === targetPath && syncState === "failed";
     store.set(document.path, {

@@ -12,11 +12,15 @@ const ledger = {
 };
 
 const createEvents = (...pairs) =>
-  pairs.map(([from, to]) => ({ caseId: "case", changes: [{ from, to }] }));
+  pairs.map(([from, to]) => ({
+    caseId: "case",
+    mutationType: "updateVitals",
+    changes: [{ field: "placeOfDeath", from, to }],
+  }));
 
 const server = {
   cases: [{ id: "case", version: 2 }],
-  vitals: [{ caseId: "case", placeOfDeath: "B" }],
+  vitals: [{ caseId: "case", placeOfDeath: "B", version: 2 }],
   notes: [{ body: "note" }],
   scanEvents: [],
   auditEvents: createEvents([null, "A"], ["A", "B"]),
@@ -32,6 +36,11 @@ test.each([
   ["a value that no edit replaced", "lost", { vitals: [{ caseId: "case", placeOfDeath: null }] }],
   ["an edit over an unseen value", "lost", { auditEvents: createEvents([null, "A"], ["C", "B"]) }],
   ["a version without an audit event", "duplicated", { cases: [{ id: "case", version: 3 }] }],
+  [
+    "a vitals version without an audit event",
+    "duplicated",
+    { vitals: [{ ...server.vitals[0], version: 3 }] },
+  ],
 ])("%s is reported as %s", (_, kind, damage) => {
   expect(checkLedger(ledger, { ...server, ...damage })[0]).toMatchObject({ kind });
 });

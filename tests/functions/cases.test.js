@@ -29,6 +29,23 @@ beforeEach(() => {
   lastName = randomUUID();
 });
 
+describe("an edit to the vitals", () => {
+  const countCaseWrites = async (field, value) => {
+    const caseId = await createCase();
+    const { version } = await readCase(caseId);
+    await team.director.apply(editVitals(caseId, { [field]: value }, { [field]: null }));
+    return (await readCase(caseId)).version - version;
+  };
+
+  test("writes the case document when a summary field changes", async () => {
+    expect(await countCaseWrites("dob", "1941-03-12")).toBe(1);
+  });
+
+  test("leaves the case document unwritten when no summary field changes", async () => {
+    expect(await countCaseWrites("causeOfDeath", "Stroke")).toBe(0);
+  });
+});
+
 describe("case numbers", () => {
   test("run in sequence within an organisation", async () => {
     const { director } = await createTeam();

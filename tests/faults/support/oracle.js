@@ -57,11 +57,21 @@ const checkEdits = ({ edits }, { auditEvents, vitals }) => {
   return [...edits.values()].flatMap((edit) => checkEdit(edit, changes, vitals));
 };
 
+const writesVitals = ({ mutationType }) => ["createCase", "updateVitals"].includes(mutationType);
+
+// The case document does not repeat the county of death, so an edit to it alone leaves it unwritten.
+const writesCase = ({ mutationType, changes }) =>
+  mutationType !== "updateVitals" || changes.some(({ field }) => field !== "countyOfDeath");
+
 // A second application overwrites its own audit event, and may change no value. The version counts it.
-const checkVersions = ({ cases, auditEvents }) =>
+const checkVersions = ({ cases, vitals, auditEvents }) =>
   cases.flatMap(({ id, version }) => {
-    const eventCount = auditEvents.filter(({ caseId }) => caseId === id).length;
-    return checkCount(`Versions of case ${id}`, version, eventCount);
+    const events = auditEvents.filter(({ caseId }) => caseId === id);
+    const vitalsVersion = vitals.find(({ caseId }) => caseId === id).version;
+    return [
+      ...checkCount(`Versions of case ${id}`, version, events.filter(writesCase).length),
+      ...checkCount(`Versions of vitals ${id}`, vitalsVersion, events.filter(writesVitals).length),
+    ];
   });
 
 // Every operation is valid, so a rejection is a replay that was taken for a new entry, or a loss.
