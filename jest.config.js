@@ -80,8 +80,6 @@ const flowOptions = {
   setupFilesAfterEnv: [`${SUPPORT}/setUpFlows.js`, `${SUPPORT}/silenceFirestore.js`],
 };
 
-const clientOptions = { setupFilesAfterEnv: [`${SUPPORT}/silenceFirestore.js`] };
-
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: 2,
@@ -105,9 +103,13 @@ module.exports = {
       preset: androidPreset,
       ...flowOptions,
     }),
-    createNodeProject("rules", ["tests/rules/**/*.test.js"], clientOptions),
+    createNodeProject("rules", ["tests/rules/**/*.test.js"], {
+      setupFilesAfterEnv: [`${SUPPORT}/silenceFirestore.js`],
+    }),
     createNodeProject("functions", ["tests/functions/**/*.test.js"]),
-    createNodeProject("faults", ["tests/faults/**/*.test.js"], clientOptions),
+    createNodeProject("faults", ["tests/faults/**/*.test.js"], {
+      setupFilesAfterEnv: ["<rootDir>/tests/faults/support/restartCorruptStreams.js"],
+    }),
     createNodeProject("browser", ["tests/browser/**/*.test.js"], {
       globalSetup: "<rootDir>/tests/browser/support/globalSetup.js",
     }),

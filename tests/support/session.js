@@ -1,9 +1,8 @@
 import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 
-import { LIVE_COLLECTIONS } from "../../domain/collections.js";
 import { createUserSession } from "../../src/services/userSession.js";
 import { countQueueEntries } from "../../src/storage/queueRows.js";
-import { getFeedMarkerKey } from "../../src/storage/syncMarkers.js";
+import { areFeedsLive } from "../../src/sync/feeds.js";
 import { waitUntil } from "./waitUntil.js";
 
 /** Opens `user`'s database and queue on `device`. It uses no network. */
@@ -30,10 +29,7 @@ export const openSession = async (device, user) => {
 };
 
 export const waitUntilLive = (session, orgId) =>
-  waitUntil(() => {
-    const feedStates = session.sync.feedStates.getSnapshot();
-    return LIVE_COLLECTIONS.every((collection) => feedStates[getFeedMarkerKey(orgId, collection)]);
-  });
+  waitUntil(() => areFeedsLive(session.sync.feedStates, orgId));
 
 export const waitUntilSent = (session) =>
   waitUntil(async () => (await countQueueEntries(session.database)).waiting === 0);

@@ -12,8 +12,8 @@ import { appendToNote } from "../../../src/services/notes.js";
 import { listQueuedChanges, resolveConflict } from "../../../src/services/queuedChanges.js";
 import { queryDocuments, readDocument } from "../../../src/storage/documents.js";
 import { readMarker } from "../../../src/storage/syncMarkers.js";
-import "../../support/jest/silenceFirestore.js";
 import { createSession, startSession, waitUntilLive } from "../../support/session.js";
+import "./restartCorruptStreams.js";
 
 let adapters, session, user, orgId;
 

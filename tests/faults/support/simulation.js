@@ -43,19 +43,13 @@ const runScript = async (actor, steps) => {
   } while ((await actor.device.call("listQueuedChanges")).length > 0);
 };
 
-// In Node, Firestore uses gRPC, whose own backoff after a cut reaches 120 s and cannot be reset.
-const CONVERGENCE_TIMEOUT_MS = 150_000;
-
 /** Returns the differences that remain once the device's listeners have had time to catch up. */
 const checkConvergence = async (device, server) => {
   const serverDocuments = CACHED_COLLECTIONS.flatMap((collection) => server[collection]);
   const listDifferences = async () =>
     checkCache(await device.call("listDocuments", CACHED_COLLECTIONS), serverDocuments);
   const hasConverged = async () => (await listDifferences()).length === 0;
-  return waitUntil(hasConverged, { timeoutMs: CONVERGENCE_TIMEOUT_MS }).then(
-    () => [],
-    listDifferences,
-  );
+  return waitUntil(hasConverged).then(() => [], listDifferences);
 };
 
 /** As `beforeRelaunch`, it removes deduplication: the server forgets what the device has sent. */
