@@ -1,6 +1,7 @@
 // An address is `{ street, city, region, postalCode, country }`. Any part may be null; `country`
 // is null for the organisation's own country.
 import { createFailure, createSuccess } from "./parseResult.js";
+import { removeSeparators } from "./separators.js";
 
 const REGIONAL_LABELS = {
   US: { region: "State", postalCode: "ZIP code" },
@@ -24,7 +25,7 @@ export const formatAddress = (address) => {
 };
 
 export const parsePostalCode = (text, { country }) => {
-  const code = text.replace(/[\s-]/g, "").toUpperCase();
+  const code = removeSeparators(text).toUpperCase();
   if (country === "CA") {
     return /^([A-Z]\d){3}$/.test(code)
       ? createSuccess(`${code.slice(0, 3)} ${code.slice(3)}`)

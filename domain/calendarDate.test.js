@@ -18,6 +18,13 @@ test.each([
   ["1941–03–12", "US"],
   ["3/12/1941", "US"],
   ["03-12-1941", "US"],
+  ["03121941", "US"],
+  ["19410312", "CA"],
+  ["1941MAR12", "CA"],
+  ["Wednesday, March 12, 1941", "US"],
+  ["Wed. the 12th of March 1941", "US"],
+  ["le 12 mars 1941", "CA"],
+  ["\u200e３/１２/１９４１", "US"],
 ])("%j is March 12, 1941 in %s", (text, country) => {
   expect(parseCalendarDate(text, { country })).toEqual({ success: true, data: "1941-03-12" });
 });
@@ -26,6 +33,10 @@ test.each([
   ["25/12/1941", "1941-12-25"],
   ["12/25/1941", "1941-12-25"],
   ["3/3/1941", "1941-03-03"],
+  ["20102012", "2012-10-20"],
+  ["1er août 1941", "1941-08-01"],
+  ["12 DÉC. 1941", "1941-12-12"],
+  ["3 juil 1950", "1950-07-03"],
 ])("%s has one reading in Canada", (text, expected) => {
   expect(parseCalendarDate(text, { country: "CA" }).data).toBe(expected);
 });
@@ -34,6 +45,9 @@ test.each([
   ["3/12/1941", "CA", "March 12, 1941 or December 3, 1941"],
   ["3/12/41", "US", "1941 or 2041"],
   ["3/12/41", "CA", "1941 or 2041"],
+  ["03121941", "CA", "March 12, 1941 or December 3, 1941"],
+  ["March 12, ’41", "US", "1941 or 2041"],
+  ["3 jui 1950", "CA", "Enter a date"],
   ["12 Mar 41", "US", "1941 or 2041"],
   ["1987-02-29", "US", "February 29, 1987 does not exist"],
   ["April 31, 2001", "CA", "does not exist"],

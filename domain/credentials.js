@@ -1,9 +1,10 @@
 import { z } from "zod";
 
+import { normalizeEmail } from "./email.js";
+
 const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(normalizeEmail)
   .min(1, "Enter your email")
   .pipe(
     z.email({ pattern: z.regexes.unicodeEmail, error: "Enter an email like name@example.com" }),

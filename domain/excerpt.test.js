@@ -4,6 +4,9 @@ test.each([
   ["Her SSN is 536-90-4399.", "Her SSN is •••-••-••••."],
   ["536 90  4399", "••• •• ••••"],
   ["SSN:536904399", "SSN:•••••••••"],
+  ["SSN536904399", "SSN•••••••••"],
+  ["536.90.4399", "•••.••.••••"],
+  ["536 90–4399", "••• ••–••••"],
   ["SIN 130 692 544", "SIN ••• ••• •••"],
 ])("masks the government number in %j", (text, expected) => {
   expect(createExcerpt(text)).toBe(expected);

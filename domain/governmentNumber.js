@@ -1,11 +1,8 @@
-import { removeInvisibleCharacters } from "./invisibleCharacters.js";
 import { MAX_ID_NUMBER_LENGTH } from "./limits.js";
 import { createFailure, createSuccess } from "./parseResult.js";
+import { removeSeparators } from "./separators.js";
 
 const VISIBLE_CHARACTER_COUNT = 4;
-
-const removeSeparators = (text) =>
-  removeInvisibleCharacters(text).replace(/[\s.\-\u2010-\u2015]/g, "");
 
 const isIssuedSsn = (digits) => /^(?!000|666|9)\d{3}(?!00)\d{2}(?!0000)\d{4}$/.test(digits);
 
@@ -62,7 +59,8 @@ export const maskNumber = (text) => {
 };
 
 // Nine digits, bare or grouped as an SSN or a SIN.
-const NUMBER_IN_TEXT = /\b\d{3}([ -]?)(?:\d{2}\1\d{4}|\d{3}\1\d{3})\b/g;
+const NUMBER_IN_TEXT =
+  /(?<!\d)(\d{9}|\d{3}[ .–-]\d{2}[ .–-]\d{4}|\d{3}[ .–-]\d{3}[ .–-]\d{3})(?!\d)/g;
 
 /** Hides every digit of what looks like an SSN or a SIN in free text. */
 export const maskNumbersInText = (text) =>

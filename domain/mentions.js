@@ -9,7 +9,7 @@ export const EMPTY_MENTION_TEXT = { text: "", mentions: [] };
 
 const MAX_QUERY_LENGTH = 40;
 // "@" starts a word, so "name@example.com" does not match.
-const QUERY_PATTERN = /(?:^|[\s([{"“‘])@((?:[^\s@][^\n@]*)?)$/;
+const QUERY_PATTERN = /(?:^|[\s([{"“‘,;:–—])@((?:[^\s@][^\n@]*)?)$/;
 
 const getMentionEnd = ({ start, name }) => start + "@".length + name.length;
 

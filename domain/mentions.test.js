@@ -16,6 +16,8 @@ describe("findMentionQuery", () => {
     ["@", ""],
     ["Ask @sa", "sa"],
     ["Ask (@sam l", "sam l"],
+    ["cc:@sa", "sa"],
+    ["Thanks,@sa", "sa"],
     ["Line\n@o’n", "o’n"],
   ])("finds the query in %j", (text, expected) => {
     expect(findMentionQuery(createPlainText(text), text.length).text).toBe(expected);

@@ -23,10 +23,12 @@ export const formatPhone = (text) => {
   return number.countryCallingCode === "1" ? number.formatNational() : number.formatInternational();
 };
 
-export const parsePhone = (text) =>
-  readPhoneNumber(text)
-    ? createSuccess(formatPhone(text))
+export const parsePhone = (text) => {
+  if (readPhoneNumber(text)) return createSuccess(formatPhone(text));
+  return /[a-z]{2}/i.test(text)
+    ? createFailure("Enter one phone number with its area code, and no other words")
     : createFailure("Enter a phone number with its area code");
+};
 
 // The office system may store numbers that this module would refuse.
 const getDigits = (text) => text.replace(/[^\d+]/g, "");

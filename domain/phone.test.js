@@ -17,3 +17,10 @@ test.each([
 test.each(["555-0134", "310-0134", "416 555 01345", "ask Claire"])("%s is refused", (text) => {
   expect(parsePhone(text).success).toBe(false);
 });
+
+test.each(["416 555 0134 (cell)", "416-555-0134 or 416-555-0199"])(
+  "%s is refused for its words",
+  (text) => {
+    expect(parsePhone(text).error).toContain("no other words");
+  },
+);

@@ -1,8 +1,9 @@
 // A time of day is an "HH:mm" string on the 24-hour clock.
+import { removeInvisibleCharacters } from "./invisibleCharacters.js";
 import { createFailure, createSuccess } from "./parseResult.js";
 
 const FORMAT_ERROR = "Enter a time such as 9:30 PM or 2130";
-const TYPED_TIME = /^(\d{1,2})(?:([:.h ]?)(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
+const TYPED_TIME = /^(\d{1,2})(?:([:;.h ]?)(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
 const NAMED_TIMES = new Map([
   ["noon", "12:00"],
   ["midnight", "00:00"],
@@ -23,9 +24,20 @@ const buildTime = (hour, minuteText) => {
   return isTimeOfDay(time) ? createSuccess(time) : createFailure(FORMAT_ERROR);
 };
 
+/** Removes what does not change the minute: seconds, "hrs", and the "12" of "12 noon". */
+const extractWords = (text) =>
+  removeInvisibleCharacters(text)
+    .trim()
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(/^(\d{1,2}:\d{2}):[0-5]\d/, "$1")
+    .replace(/(\d) ?(h|hrs?\.?|hours)$/, "$1")
+    .replace(" h ", "h")
+    .replace(/^12(:00)? ?(noon|midnight)$/, "$2");
+
 /** Parses typed text. "9:30" and "10:30" are ambiguous; "09:30", "1030" and "21:30" are not. */
 export const parseTimeOfDay = (text) => {
-  const words = text.trim().toLowerCase().replace(/\s+/g, " ");
+  const words = extractWords(text);
   if (NAMED_TIMES.has(words)) return createSuccess(NAMED_TIMES.get(words));
 
   const match = words.match(TYPED_TIME);

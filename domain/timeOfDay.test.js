@@ -11,6 +11,13 @@ test.each([
   ["12:05 am", "00:05"],
   ["12 pm", "12:00"],
   ["Noon", "12:00"],
+  ["12:00 midnight", "00:00"],
+  ["21 h 30", "21:30"],
+  ["21h", "21:00"],
+  ["0930 hrs", "09:30"],
+  ["9:30:45 PM", "21:30"],
+  ["9;30 pm", "21:30"],
+  ["\u200e9:30\u202fPM", "21:30"],
 ])("%s is %s", (text, expected) => {
   expect(parseTimeOfDay(text)).toEqual({ success: true, data: expected });
 });
@@ -18,6 +25,7 @@ test.each([
 test.each([
   ["9:30", "9:30"],
   ["930", "9:30"],
+  ["930 hours", "9:30"],
   ["10:30", "10:30"],
   ["12", "12:00"],
 ])("%s is refused with both readings", (text, time) => {

@@ -15,6 +15,12 @@ describe("createVitalsSchema", () => {
     ]);
   });
 
+  test("a last name of invisible characters is blank", () => {
+    expect(getMessages(parseVitals({ lastName: "\u200b" }))).toEqual([
+      "lastName: Last name is required",
+    ]);
+  });
+
   test.each(["O’Neill", "Bélanger", "de la Cruz-Ng", "李", "<b>", "=1+1", "%"])(
     "%s is stored as typed, trimmed",
     (name) => {

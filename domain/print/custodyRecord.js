@@ -1,6 +1,7 @@
-import { formatCaseReference, formatLifeDates, joinDetails } from "../custody/caseText.js";
+import { formatCaseReference, formatLifeDates } from "../custody/caseText.js";
 import { describeTag, describeWhereabouts } from "../custody/tags.js";
 import { buildTimeline } from "../custody/timeline.js";
+import { joinDetails } from "../joinDetails.js";
 import { getMemberName } from "../memberName.js";
 import { formatLegalName, formatPersonName } from "../personName.js";
 import { formatZoned, formatZonedTime } from "../zonedTime.js";

@@ -1,11 +1,13 @@
 import { z } from "zod";
 
+import { removeInvisibleCharacters } from "../invisibleCharacters.js";
 import { UNKNOWN } from "../options.js";
+import { createFailure, createSuccess } from "../parseResult.js";
 
-/** True for null, undefined, whitespace, and a list or an object that holds only those. */
+/** True for null, undefined, text that shows nothing, and a list or an object that holds only those. */
 export const isBlank = (value) => {
   if (value === null || value === undefined) return true;
-  if (typeof value === "string") return value.trim() === "";
+  if (typeof value === "string") return removeInvisibleCharacters(value).trim() === "";
   return typeof value === "object" && Object.values(value).every(isBlank);
 };
 
@@ -27,11 +29,11 @@ export const toTransform = (parse) => (value, zodContext) => {
 export const parseFieldValue = (field, value, context, storedValue) => {
   if (isBlank(value)) {
     return field.isRequired
-      ? { success: false, error: field.requiredMessage ?? `${field.label} is required` }
-      : { success: true, data: field.emptyValue };
+      ? createFailure(field.requiredMessage ?? `${field.label} is required`)
+      : createSuccess(field.emptyValue);
   }
-  if (field.allowsUnknown && isUnknown(value)) return { success: true, data: UNKNOWN };
+  if (field.allowsUnknown && isUnknown(value)) return createSuccess(UNKNOWN);
 
   const result = field.createSchema(context, storedValue).safeParse(value);
-  return result.success ? result : { success: false, error: result.error.issues[0].message };
+  return result.success ? result : createFailure(result.error.issues[0].message);
 };

@@ -25,6 +25,7 @@ import { z } from "zod";
 
 import { ADDRESS_PARTS, formatAddress, parsePostalCode } from "../address.js";
 import { formatCalendarDate, parseCalendarDate } from "../calendarDate.js";
+import { normalizeEmail } from "../email.js";
 import {
   getLengthError,
   MAX_EMAIL_LENGTH,
@@ -91,7 +92,7 @@ export const createEmailField = (declaration) =>
     input: "email",
     createSchema: () =>
       createTextSchema(MAX_EMAIL_LENGTH)
-        .transform((text) => text.toLowerCase())
+        .transform(normalizeEmail)
         .pipe(z.email("Enter an email address such as name@example.com")),
     ...declaration,
   });
