@@ -1,4 +1,6 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import NativeDatePicker from "react-native-date-picker";
 
 // The library works in instants, and a historical or daylight-saving offset can shift one by a day.
@@ -16,15 +18,27 @@ const MODES = {
   },
 };
 
-const DatePicker = ({ isOpen, mode, title, value, maximumValue, onConfirm, onCancel }) => {
-  // On Android each mounted picker removes every picker's event listeners when it re-renders.
-  if (!isOpen) return null;
+// The native dialog outlives its component: only `open={false}` closes it. It closes when the app
+// goes to the background, because it would stand above the lock screen on the user's return.
+const PickerDialog = ({ mode, title, value, maximumValue, onConfirm, onCancel }) => {
+  const [isDismissed, setIsDismissed] = useState(false);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "background") setIsDismissed(true);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (isDismissed) onCancel();
+  }, [isDismissed, onCancel]);
 
   const { pattern, parseValue, formatInstant } = MODES[mode];
   return (
     <NativeDatePicker
       modal
-      open
+      open={!isDismissed}
       mode={mode}
       title={title}
       timeZoneOffsetInMinutes={0}
@@ -35,5 +49,8 @@ const DatePicker = ({ isOpen, mode, title, value, maximumValue, onConfirm, onCan
     />
   );
 };
+
+// On Android each mounted picker removes every picker's event listeners when it re-renders.
+const DatePicker = ({ isOpen, ...props }) => (isOpen ? <PickerDialog {...props} /> : null);
 
 export default DatePicker;

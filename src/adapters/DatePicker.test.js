@@ -1,4 +1,5 @@
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import NativeDatePicker from "react-native-date-picker";
 import DatePicker from "./DatePicker";
 
@@ -55,4 +56,15 @@ test("keeps the maximum day selectable", () => {
   });
 
   expect(maximumDate).toEqual(date);
+});
+
+test("closes the native dialog and cancels when the app goes to the background", () => {
+  const onCancel = jest.fn();
+  renderNativeProps({ value: null, onCancel });
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+
+  act(() => handleAppState("background"));
+
+  expect(NativeDatePicker.mock.lastCall[0].open).toBe(false);
+  expect(onCancel).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,7 @@
 import { File, Paths } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { createPrinter } from "./printer";
 
 // expo-file-system runs on jest-expo's in-memory file system.
@@ -75,4 +76,40 @@ test("leaves no file when sharing fails", async () => {
   await expect(createPrinter().sharePdf({ html: HTML, fileName: "record" })).rejects.toThrow();
 
   expect(Paths.cache.list()).toEqual([]);
+});
+
+test("deletes at launch the file of a share that never ended", async () => {
+  await new Promise((resolve) => {
+    shareAsync.mockImplementation(() => new Promise(() => resolve()));
+    createPrinter().sharePdf({ html: HTML, fileName: "record" });
+  });
+
+  createPrinter();
+
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+describe("on Android", () => {
+  let platform;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    platform = jest.replaceProperty(Platform, "OS", "android");
+    await createPrinter().sharePdf({ html: HTML, fileName: "record" });
+  });
+
+  afterEach(() => {
+    platform.restore();
+    jest.useRealTimers();
+  });
+
+  test("the receiving app can still read the file when sharing returns", () => {
+    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(true);
+  });
+
+  test("leaves no file a minute later", () => {
+    jest.advanceTimersByTime(60_000);
+
+    expect(Paths.cache.list()).toEqual([]);
+  });
 });
