@@ -10,8 +10,15 @@ const isCrematory = (organisation, location) =>
 export const isChecklistRequiredAt = (organisation, tag, location) =>
   isOnBody(tag) && isCrematory(organisation, location);
 
-export const isChecklistRequiredForRelease = (caseSummary, tag) =>
-  isOnBody(tag) && caseSummary.disposition === CREMATION;
+/** Only the recorded disposition counts: a case type is a name that the organisation chose. */
+export const isToBeCremated = ({ disposition }) => disposition === CREMATION;
+
+/** Returns what releasing `tag` asks for first: "disposition", "checklist" or "recipient". */
+export const getReleaseStep = (caseSummary, tag) => {
+  if (!isOnBody(tag)) return "recipient";
+  if (!caseSummary.disposition) return "disposition";
+  return isToBeCremated(caseSummary) ? "checklist" : "recipient";
+};
 
 export const isPacemakerCleared = (pacemaker) => pacemaker === "no" || pacemaker === "removed";
 
@@ -24,10 +31,11 @@ export const listLocations = (organisation, caseSummary) => [
   ...new Set([...organisation.locations, caseSummary?.placeOfDeath].filter(Boolean)),
 ];
 
-/** Returns the cremation step that a case has reached: "send", "receive", or null for neither. */
-export const getNextCremationStep = (caseSummary, tags) => {
+/** Returns the step that Tracking offers next: "disposition", "send", "receive", or null. */
+export const getNextCustodyStep = (caseSummary, tags) => {
   const bodyStatus = tags.find(isOnBody)?.status;
   if (bodyStatus === "sentToCremation") return "receive";
-  const mayBeCremated = (caseSummary.disposition ?? CREMATION) === CREMATION;
-  return bodyStatus === "inCare" && mayBeCremated ? "send" : null;
+  if (bodyStatus !== "inCare") return null;
+  if (!caseSummary.disposition) return "disposition";
+  return isToBeCremated(caseSummary) ? "send" : null;
 };

@@ -29,6 +29,12 @@ test.each([
   expect(result).toMatchObject({ reason: "invalid-fields", issues: [{ field }] });
 });
 
+test("a checklist that version 1.0 queued without a disposition is accepted", async () => {
+  await staff.apply(margaret.createCremation());
+
+  expect(await margaret.readTag()).toMatchObject({ status: "sentToCremation" });
+});
+
 test("a checklist with another decedent's tag is refused", async () => {
   const walter = await createTrackedCase(team);
 

@@ -156,6 +156,10 @@ const releaseToFamily = async ({ press }, tagName) => {
 const cremateAndClose = async ({ capture }, steps) => {
   const { press, fill, scanTag, waitForText } = steps;
   await press("Tracking", "tab");
+  await press("Record the disposition");
+  await press("Cremation", "radio");
+  await capture("day-16-disposition");
+  await press("Save");
   await press("Send to cremation");
   await press("Scan the decedent’s tag");
   await scanTag("FH-00200");
@@ -163,32 +167,32 @@ const cremateAndClose = async ({ capture }, steps) => {
   for (const name of [/Authorisation/, /Permit/, /Belongings/]) await press(name, "checkbox");
   await press("Send to cremation");
   await waitForText("Receive cremated remains");
-  await capture("day-16-sent");
+  await capture("day-17-sent");
   await press("Receive cremated remains");
   await press("Generate a code");
   await fill("Disc number", "20431");
   await fill("Container", "Walnut urn");
   await press("Urn room", "radio");
-  await capture("day-17-remains");
+  await capture("day-18-remains");
   await press("Receive remains");
   await waitForText("Cremated remains received");
-  await capture("day-18-received");
+  await capture("day-19-received");
 
   await releaseToFamily(steps, /^Cremated remains ·/);
   await releaseToFamily(steps, /^Steel watch ·/);
   await waitForText("Steel watch released");
-  await capture("day-19-released");
+  await capture("day-20-released");
   await press("Overview", "tab");
   await press("Case actions");
   await press("Close case");
   await waitForText("Close this case?");
-  await capture("day-20-close");
+  await capture("day-21-close");
   await press("Close case");
   await waitForText(/^Closed$/);
-  await capture("day-21-closed");
+  await capture("day-22-closed");
   await press(/^History/);
   await waitForText(/^Today$/);
-  await capture("day-22-history");
+  await capture("day-23-history");
 };
 
 export default async (context) => {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { isCaseClosed } from "../../../domain/caseStatus";
-import { getNextCremationStep } from "../../../domain/custody/rules";
+import { getNextCustodyStep } from "../../../domain/custody/rules";
 import {
   describeTag,
   describeWhereabouts,
@@ -21,6 +21,11 @@ import TagSheet from "./TagSheet";
 
 const STEPS = {
   assign: { route: "AssignTag", icon: "tag-plus-outline", label: "Tag the decedent or an item" },
+  disposition: {
+    route: "RecordDisposition",
+    icon: "flower-outline",
+    label: "Record the disposition",
+  },
   send: { route: "SendToCremation", icon: "clipboard-check-outline", label: "Send to cremation" },
   receive: { route: "ReceiveRemains", icon: "archive-outline", label: "Receive cremated remains" },
 };
@@ -28,13 +33,13 @@ const STEPS = {
 const CLOSED_MESSAGE = "Nothing is tagged on this case.";
 const OPEN_MESSAGE = "Tag the decedent and each belonging to record where they are.";
 
-/** The case's tags, with the ways to add one and the next step of a cremation. */
+/** The case's tags, with the ways to add one and the next step towards disposition. */
 const CaseTagList = ({ caseSummary, tags }) => {
   const navigation = useNavigation();
   const [selectedCode, setSelectedCode] = useState(null);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const isEditable = !isCaseClosed(caseSummary);
-  const cremationStep = isEditable && getNextCremationStep(caseSummary, tags);
+  const nextStep = isEditable && getNextCustodyStep(caseSummary, tags);
 
   const toAction = ({ route, icon, label }) => ({
     icon,
@@ -80,7 +85,7 @@ const CaseTagList = ({ caseSummary, tags }) => {
             onPress={() => setSelectedCode(tag.code)}
           />
         ))}
-        {cremationStep && <MenuRow {...toAction(STEPS[cremationStep])} />}
+        {nextStep && <MenuRow {...toAction(STEPS[nextStep])} />}
       </Card>
       <ActionSheet
         isOpen={isAddSheetOpen}

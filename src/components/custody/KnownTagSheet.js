@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { isChecklistRequiredForRelease } from "../../../domain/custody/rules";
 import { describeTag, formatTagCode } from "../../../domain/custody/tags";
 import { formatPersonName } from "../../../domain/personName";
-import { spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import AppText from "../common/AppText";
 import BottomSheet from "../common/BottomSheet";
@@ -16,14 +15,21 @@ import TagSummary from "./TagSummary";
 
 const TagHeader = ({ tag, onClose }) => (
   <View style={styles.header}>
-    <Pill
-      icon="tag-outline"
-      tone="primary"
-      label={tag.kind === "item" ? "Item" : describeTag(tag)}
-    />
-    <AppText weight="medium" color="textSecondary" style={styles.code}>
-      {formatTagCode(tag.code)}
-    </AppText>
+    <View style={styles.identity}>
+      <Pill
+        icon="tag-outline"
+        tone="primary"
+        label={tag.kind === "item" ? "Item" : describeTag(tag)}
+      />
+      <AppText
+        weight="medium"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.code}
+      >
+        {formatTagCode(tag.code)}
+      </AppText>
+    </View>
     <IconAction icon="close" label="Close" onPress={() => onClose()} style={styles.close} />
   </View>
 );
@@ -38,10 +44,7 @@ const KnownTagSheet = ({ tag, caseSummary, isInCase, onClose }) => {
     navigation.navigate(name, { caseId, ...params });
   };
 
-  const openRelease = () =>
-    isChecklistRequiredForRelease(caseSummary, tag)
-      ? openRoute("SendToCremation", { releaseCode: code })
-      : openRoute("ReleaseTag", { code });
+  const openRelease = () => openRoute("ReleaseTag", { code });
 
   const openTracking = () => {
     onClose();
@@ -89,7 +92,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginVertical: -spacing.sm,
   },
-  code: { flex: 1 },
+  identity: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  code: { flexShrink: 1 },
   close: { marginRight: -spacing.md },
 });
 

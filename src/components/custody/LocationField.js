@@ -76,6 +76,7 @@ const LocationField = ({ label, locations, value, error, isInSheet = false, onCh
         label="Other location"
         value={value}
         error={error}
+        autoFocus={isOtherChosen}
         autoCapitalize="words"
         returnKeyType="done"
         trailingAction={{ icon: "close", label: "Choose a listed location", onPress: showChips }}

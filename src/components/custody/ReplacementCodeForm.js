@@ -55,6 +55,7 @@ const ReplacementCodeForm = ({ assignment, personName, onSaved }) => {
         error={error}
         returnKeyType="done"
         onChangeText={changeText}
+        onSubmitEditing={saveCode}
         {...CODE_INPUT_PROPS}
       />
       <ActionButton

@@ -1,129 +1,42 @@
-import { Fragment, useState } from "react";
-
-import { CREMATION_CONFIRMATIONS, cremationRecord } from "../../../domain/custody/records";
-import { isPacemakerCleared } from "../../../domain/custody/rules";
-import { isCremationMatch } from "../../../domain/custody/tags";
-import { formatPersonName } from "../../../domain/personName";
+import { isCaseClosed } from "../../../domain/caseStatus";
+import { isToBeCremated } from "../../../domain/custody/rules";
 import ActionButton from "../../components/common/ActionButton";
-import RadioChips from "../../components/common/RadioChips";
-import SectionLabel from "../../components/common/SectionLabel";
-import CaseCaption from "../../components/custody/CaseCaption";
-import ChecklistScanField from "../../components/custody/ChecklistScanField";
-import ConfirmationField from "../../components/custody/ConfirmationField";
-import EntryFormPage from "../../components/custody/EntryFormPage";
-import ScanStep from "../../components/custody/ScanStep";
-import useEntryForm from "../../components/custody/useEntryForm";
-import RecordFields from "../../components/form/RecordFields";
-import CareAlertBanners from "../../components/overview/CareAlertBanners";
+import CremationChecklist from "../../components/custody/CremationChecklist";
+import DispositionForm from "../../components/custody/DispositionForm";
+import RefusalPage from "../../components/custody/RefusalPage";
 import { useCase } from "../../hooks/useDocuments";
-import { useIdentityCheck } from "../../hooks/useIdentityCheck";
-import { useOrganisation } from "../../hooks/useOrganisation";
-import { useCaseTags } from "../../hooks/useTags";
-import { sendToCremation } from "../../services/scanEvents";
 
-const CREMATORY_OPTIONS = [
-  { value: true, label: "In-house" },
-  { value: false, label: "Outside crematory" },
-];
-
-const STEPS = [
-  { title: "1. Identity", fieldNames: ["code"] },
-  { title: "2. Safety", fieldNames: ["pacemaker"] },
-  { title: "3. Confirm", fieldNames: CREMATION_CONFIRMATIONS.map(({ name }) => name) },
-  { title: "4. Where", fieldNames: ["isInHouse", "location"] },
-];
-
-const describeBelongings = (tags) => {
-  const items = tags.filter(({ kind, isInCare }) => kind === "item" && isInCare);
-  if (items.length === 0) return undefined;
-  return `In our care: ${items.map((item) => `${item.label} (${item.lastLocation})`).join("; ")}`;
-};
-
-/** `location` is the crematory chosen at a check-in; `releaseCode` the tag being released. */
+/**
+ * Shows the checklist only while the disposition is cremation, so a coworker's correction stops one
+ * that is already open. `location` is the crematory chosen at a check-in.
+ */
 const SendToCremationScreen = ({ navigation, route }) => {
-  const { caseId, location, releaseCode } = route.params;
+  const { caseId, location } = route.params;
   const caseSummary = useCase(caseId);
-  const tags = useCaseTags(caseId) ?? [];
-  const { crematoryLocations } = useOrganisation();
-  const ownCrematory = location ?? crematoryLocations?.[0] ?? null;
-  const startsInHouse = Boolean(ownCrematory) && !releaseCode;
-  const [isScanning, setIsScanning] = useState(false);
-  const { result, checkCode, clearResult } = useIdentityCheck(caseSummary, isCremationMatch);
-
-  const form = useEntryForm({
-    record: cremationRecord,
-    caseSummary,
-    values: {
-      // Not an edit of the form, so that a restored draft never stands in for the scan.
-      code: result?.isMatch ? result.code : null,
-      pacemaker: isPacemakerCleared(caseSummary?.pacemaker) ? caseSummary.pacemaker : null,
-      isInHouse: startsInHouse,
-      location: startsInHouse ? ownCrematory : null,
-    },
-    draftKey: `sendToCremation/${caseId}`,
-    saveEntry: sendToCremation,
-    getConfirmation: () => "Sent to cremation",
-  });
-
-  const startScan = () => {
-    clearResult();
-    setIsScanning(true);
-  };
-
-  const chooseCrematoryKind = (isInHouse) => {
-    if (isInHouse === form.getValue("isInHouse")) return;
-    form.setValue("isInHouse", isInHouse);
-    form.setValue("location", isInHouse ? ownCrematory : null);
-  };
 
   if (!caseSummary) return null;
-  if (isScanning && !result) {
-    return (
-      <ScanStep
-        hint={`Scan the tag on ${formatPersonName(caseSummary)}`}
-        onCode={checkCode}
-        onClose={() => setIsScanning(false)}
-      />
-    );
+  if (!caseSummary.disposition) {
+    return <DispositionForm caseSummary={caseSummary} saveLabel="Save and continue" />;
   }
-
-  const renderInputs = {
-    code: ({ error }) => <ChecklistScanField result={result} error={error} onScan={startScan} />,
-    pacemaker: (props) => <RadioChips {...props} options={props.field.options} />,
-    isAuthorised: (props) => <ConfirmationField {...props} />,
-    hasPermit: (props) => <ConfirmationField {...props} />,
-    areBelongingsChecked: (props) => (
-      <ConfirmationField {...props} description={describeBelongings(tags)} />
-    ),
-    isInHouse: ({ value }) => (
-      <RadioChips options={CREMATORY_OPTIONS} value={value} onChange={chooseCrematoryKind} />
-    ),
-  };
-
+  if (isToBeCremated(caseSummary)) {
+    return <CremationChecklist caseSummary={caseSummary} location={location} />;
+  }
   return (
-    <EntryFormPage title="Cremation checklist" form={form} saveLabel="Send to cremation">
-      <CaseCaption caseSummary={caseSummary} />
-      <CareAlertBanners caseSummary={caseSummary} />
-      {STEPS.map(({ title, fieldNames }) => (
-        <Fragment key={title}>
-          <SectionLabel>{title}</SectionLabel>
-          <RecordFields
-            form={form}
-            hasTitles={false}
-            fieldNames={fieldNames}
-            renderInputs={renderInputs}
-          />
-        </Fragment>
-      ))}
-      {releaseCode && (
+    <RefusalPage
+      title="Cremation checklist"
+      caseSummary={caseSummary}
+      reason="Do not cremate"
+      advice={`The recorded disposition is “${caseSummary.disposition}”. Stop and check with the director.`}
+    >
+      {!isCaseClosed(caseSummary) && (
         <ActionButton
           variant="text"
           isCompact
-          label="Not going to a crematory? Record another release"
-          onPress={() => navigation.replace("ReleaseTag", { caseId, code: releaseCode })}
+          label="Correct the disposition"
+          onPress={() => navigation.navigate("RecordDisposition", { caseId })}
         />
       )}
-    </EntryFormPage>
+    </RefusalPage>
   );
 };
 

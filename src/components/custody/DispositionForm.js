@@ -1,0 +1,58 @@
+import { isCaseClosed } from "../../../domain/caseStatus";
+import { dispositionRecord } from "../../../domain/custody/dispositionRecord";
+import { useRecordContext } from "../../hooks/useRecordContext";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useSession } from "../../hooks/useSession";
+import { saveCaseRecord } from "../../services/caseRecords";
+import RadioChips from "../common/RadioChips";
+import RecordFields from "../form/RecordFields";
+import CaseCaption from "./CaseCaption";
+import EntryFormPage from "./EntryFormPage";
+import RefusalPage from "./RefusalPage";
+
+const TITLE = "Disposition";
+
+const RENDER_INPUTS = {
+  disposition: (props) => <RadioChips {...props} options={props.field.options} />,
+};
+
+const OpenCaseForm = ({ caseSummary, saveLabel, onSaved, children }) => {
+  const { orgId, id: caseId, disposition } = caseSummary;
+  const session = useSession();
+  const form = useRecordForm({
+    record: dispositionRecord,
+    values: { disposition },
+    draftKey: `disposition/${caseId}`,
+    context: useRecordContext(),
+    onSave: async ({ changedFields, baseValues }) => {
+      const edit = { orgId, caseId, collection: "demographics", changedFields, baseValues };
+      await saveCaseRecord(session, edit);
+      onSaved?.();
+    },
+  });
+
+  return (
+    <EntryFormPage title={TITLE} form={form} saveLabel={saveLabel}>
+      <CaseCaption caseSummary={caseSummary} />
+      <RecordFields form={form} renderInputs={RENDER_INPUTS} />
+      {children}
+    </EntryFormPage>
+  );
+};
+
+/** A screen that saves the case's disposition. No answer is suggested, even by the case type. */
+const DispositionForm = (props) =>
+  isCaseClosed(props.caseSummary) ? (
+    <RefusalPage
+      title={TITLE}
+      caseSummary={props.caseSummary}
+      reason="The disposition cannot be recorded here"
+      advice="This case is closed. A director can reopen it in the office system."
+    >
+      {props.children}
+    </RefusalPage>
+  ) : (
+    <OpenCaseForm {...props} />
+  );
+
+export default DispositionForm;
