@@ -5,7 +5,7 @@ import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createReadConfirmer } from "../../../domain/custody/readFilter";
-import { columnStyle, radius, spacing } from "../../constants/theme";
+import { columnStyle, MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
 import { useAdapters } from "../../hooks/useAdapters";
 import { useIsLocked } from "../../hooks/useIsLocked";
 import ActionButton from "../common/ActionButton";
@@ -57,6 +57,7 @@ const CameraPage = ({
       icon="keyboard-outline"
       label="Enter code"
       isCompact={!onClose}
+      maxFontScale={MAX_COMPACT_FONT_SCALE}
       style={styles.entryButton}
       onPress={() => setIsEntryOpen(true)}
     />

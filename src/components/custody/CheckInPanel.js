@@ -4,6 +4,7 @@ import { checkInRecord } from "../../../domain/custody/records";
 import { isChecklistRequiredAt, listLocations } from "../../../domain/custody/rules";
 import { describeTag, isOnBody } from "../../../domain/custody/tags";
 import { formatPersonName } from "../../../domain/personName";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/theme";
 import { useAdapters } from "../../hooks/useAdapters";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import { useSaveAction } from "../../hooks/useSaveAction";
@@ -71,6 +72,7 @@ const CheckInPanel = ({ tag, caseSummary, onCheckedIn, onOpenChecklist }) => {
       />
       <ActionButton
         label={getButtonLabel(location, isChecklistRequired)}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
         onPress={isChecklistRequired ? () => onOpenChecklist(location) : saveCheckIn}
       />
       <AuthorNote />

@@ -4,7 +4,7 @@ import { useTheme } from "react-native-paper";
 import { describeMismatch } from "../../../domain/custody/caseText";
 import { describeTag, formatTagCode } from "../../../domain/custody/tags";
 import { formatPersonName } from "../../../domain/personName";
-import { radius, spacing, tones } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, spacing, tones } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import AlertBanner from "../common/AlertBanner";
 import AppText from "../common/AppText";
@@ -31,7 +31,13 @@ const IdentityResult = ({ result, caseSummary }) => {
     <>
       <View role="alert" style={[styles.verdict, { backgroundColor: colors[container] }]}>
         <Icon name={icon} size={88} color={foreground} />
-        <AppText role="heading" variant="display" color={foreground} isCentered>
+        <AppText
+          role="heading"
+          variant="display"
+          color={foreground}
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {title}
         </AppText>
         <AppText variant="rowTitle" weight="medium" color={foreground} isCentered>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { formatTagCode } from "../../../domain/custody/tags";
-import { radius, spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
 import { useCodeGenerator } from "../../hooks/useCodeGenerator";
 import AppText from "../common/AppText";
 import FieldFrame from "../common/FieldFrame";
@@ -46,7 +46,12 @@ const TagCodeField = ({ label, value, error, onChange, onScan }) => {
             <QRCode value={value} size={SYMBOL_SIZE} quietZone={spacing.xs} />
           </View>
         )}
-        <AppText selectable variant="title" style={styles.code}>
+        <AppText
+          selectable
+          variant="title"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.code}
+        >
           {formatTagCode(value)}
         </AppText>
         {onScan && <IconAction icon="close" label="Use another tag" onPress={() => onChange("")} />}

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { formatTagCode } from "../../../domain/custody/tags";
 import { formatPersonName } from "../../../domain/personName";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/theme";
 import { useCase } from "../../hooks/useDocuments";
 import { useTagConflicts } from "../../hooks/useTags";
 import AlertBanner from "../common/AlertBanner";
@@ -18,6 +19,7 @@ const TagConflictBanner = ({ entry }) => {
         icon="tag-off-outline"
         title={`Tag conflict: ${formatTagCode(mutation.changedFields.code)}`}
         message={`Assigned to ${names.filter(Boolean).join(" and to ")}`}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
         action={{ label: "Resolve", onPress: () => setIsSheetOpen(true) }}
       />
       <TagConflictSheet entry={entry} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

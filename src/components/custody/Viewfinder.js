@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { radius, spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 
@@ -28,7 +28,13 @@ const Viewfinder = ({ hint, hasCode }) => {
     <View style={[styles.container, styles.centered]}>
       <View style={[styles.frame, { width: size, height: size, borderColor: colors.onHeader }]} />
       <View style={[styles.hint, { backgroundColor: colors.camera }]}>
-        <AppText variant="label" weight="medium" color="onHeader" isCentered>
+        <AppText
+          variant="label"
+          weight="medium"
+          color="onHeader"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {hint}
         </AppText>
       </View>
@@ -37,9 +43,17 @@ const Viewfinder = ({ hint, hasCode }) => {
 };
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: "center", gap: spacing.lg, padding: spacing.lg },
+  container: {
+    flex: 1,
+    alignItems: "center",
+    gap: spacing.lg,
+    padding: spacing.lg,
+    overflow: "hidden",
+  },
   centered: { justifyContent: "center" },
   frame: {
+    // A conflict banner can leave less than the full height.
+    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 3,

@@ -4,17 +4,17 @@ import { formatContactRole } from "../../../domain/family/contact";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
 
-const ContactIdentity = ({ contact, hasAvatar = true, numberOfLines }) => {
+const ContactIdentity = ({ contact, hasAvatar = true, textProps }) => {
   const role = formatContactRole(contact);
   return (
     <>
       {hasAvatar && <Avatar name={contact.name} />}
       <View style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={numberOfLines}>
+        <AppText variant="rowTitle" {...textProps}>
           {contact.name}
         </AppText>
         {role !== "" && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
+          <AppText variant="caption" color="textSecondary" {...textProps}>
             {role}
           </AppText>
         )}

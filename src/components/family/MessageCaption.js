@@ -22,18 +22,28 @@ const MessageCaption = ({ message, senderName, time, action }) => {
   const deliveryState = getDeliveryState(message);
   const color = deliveryState?.color ?? "textSecondary";
   return (
-    <View style={styles.row}>
-      <AppText variant="caption" color={color} style={styles.text}>
-        {joinDetails([senderName, time, deliveryState?.label])}
-      </AppText>
-      {deliveryState && <Icon name={deliveryState.icon} size={15} color={color} />}
+    <View style={[styles.row, message.direction === "out" && styles.outboundRow]}>
+      <View style={styles.status}>
+        <AppText variant="caption" color={color} style={styles.text}>
+          {joinDetails([senderName, time, deliveryState?.label])}
+        </AppText>
+        {deliveryState && <Icon name={deliveryState.icon} size={15} color={color} />}
+      </View>
       {action && <ActionButton variant="text" isCompact style={styles.action} {...action} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  row: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
+  outboundRow: { justifyContent: "flex-end" },
+  status: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },
   // The touch target is taller than the caption.
   action: { marginVertical: -spacing.md, paddingHorizontal: spacing.xs },

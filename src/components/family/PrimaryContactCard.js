@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import { useContacts } from "../../hooks/useContacts";
+import { useIsNarrow } from "../cases/useIsNarrow";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
@@ -11,13 +12,14 @@ import useColumnInset from "../common/useColumnInset";
 import CallButton from "../links/CallButton";
 import ContactIdentity from "./ContactIdentity";
 
-const MIN_WIDTH_FOR_AVATAR = 360;
+// The card does not scroll, so its height is taken from the thread.
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 /** The first contact, above the thread. It leads to all of them. */
 const PrimaryContactCard = ({ caseId, isEditable }) => {
   const navigation = useNavigation();
   const paddingHorizontal = useColumnInset();
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = !useIsNarrow();
   const contacts = useContacts(caseId);
   const contact = contacts?.[0];
   if (!contacts || (!contact && !isEditable)) return null;
@@ -31,8 +33,8 @@ const PrimaryContactCard = ({ caseId, isEditable }) => {
             onPress={() => navigation.navigate("FamilyContacts", { caseId })}
             trailing={contact.phone ? <CallButton contact={contact} /> : null}
           >
-            <ContactIdentity contact={contact} hasAvatar={hasAvatar} numberOfLines={1} />
-            <AppText variant="label" color="primary">
+            <ContactIdentity contact={contact} hasAvatar={hasAvatar} textProps={LINE_PROPS} />
+            <AppText variant="label" color="primary" {...LINE_PROPS}>
               {contacts.length > 1 ? `All ${contacts.length}` : "Details"}
             </AppText>
           </ListRow>

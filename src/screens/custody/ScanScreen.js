@@ -7,6 +7,7 @@ import ActionButton from "../../components/common/ActionButton";
 import TagConflictBanners from "../../components/custody/TagConflictBanners";
 import TagScanner from "../../components/custody/TagScanner";
 import TagSheet from "../../components/custody/TagSheet";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/theme";
 import { useAdapters } from "../../hooks/useAdapters";
 
 const ScanScreen = ({ navigation }) => {
@@ -47,6 +48,7 @@ const ScanScreen = ({ navigation }) => {
           variant="tonal"
           icon="account-group-outline"
           label="In our care"
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
           onPress={() => navigation.navigate("InOurCare")}
         />
       </TagScanner>

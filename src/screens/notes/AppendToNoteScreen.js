@@ -13,7 +13,8 @@ import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { appendToNote } from "../../services/notes";
 
-const AppendForm = ({ note, onSaved }) => {
+const AppendForm = ({ note }) => {
+  const closeScreen = useCloseScreen();
   const session = useSession();
   const form = useRecordForm({
     record: appendRecord,
@@ -21,7 +22,7 @@ const AppendForm = ({ note, onSaved }) => {
     context: { ...useRecordContext(), note },
     onSave: async ({ changedFields }) => {
       await appendToNote(session, note, changedFields);
-      onSaved();
+      closeScreen();
     },
   });
 
@@ -38,11 +39,10 @@ const AppendForm = ({ note, onSaved }) => {
 
 const AppendToNoteScreen = ({ route }) => {
   const { caseId, noteId } = route.params;
-  const closeScreen = useCloseScreen();
   const note = useDocument(getNotePath(caseId, noteId));
   return (
     <CaseFormFrame caseId={caseId} title="Add to note">
-      {note && <AppendForm note={note} onSaved={closeScreen} />}
+      {note && <AppendForm note={note} />}
     </CaseFormFrame>
   );
 };

@@ -11,7 +11,8 @@ import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { editNote } from "../../services/notes";
 
-const EditNoteForm = ({ note, onSaved }) => {
+const EditNoteForm = ({ note }) => {
+  const closeScreen = useCloseScreen();
   const session = useSession();
   const form = useRecordForm({
     record: noteRecord,
@@ -20,7 +21,7 @@ const EditNoteForm = ({ note, onSaved }) => {
     context: useRecordContext(),
     onSave: async (edit) => {
       if (Object.keys(edit.changedFields).length > 0) await editNote(session, note, edit);
-      onSaved();
+      closeScreen();
     },
   });
 
@@ -34,11 +35,10 @@ const EditNoteForm = ({ note, onSaved }) => {
 
 const EditNoteScreen = ({ route }) => {
   const { caseId, noteId } = route.params;
-  const closeScreen = useCloseScreen();
   const note = useDocument(getNotePath(caseId, noteId));
   return (
     <CaseFormFrame caseId={caseId} title="Edit note">
-      {note && <EditNoteForm note={note} onSaved={closeScreen} />}
+      {note && <EditNoteForm note={note} />}
     </CaseFormFrame>
   );
 };
