@@ -1,7 +1,7 @@
 import { isTaskOverdue } from "../../domain/taskSchedule";
 import { getZonedDate } from "../../domain/zonedTime";
 import { CASE_ROW_COLLECTIONS } from "../services/caseRows";
-import { listUnfinishedTasks } from "../services/tasks";
+import { listTaskDeadlines } from "../services/tasks";
 import { listCasesAwaitingReply, listCasesWithService } from "../services/today";
 import { useCurrentTime } from "./useCurrentTime";
 import { useLocalQuery } from "./useLocalQuery";
@@ -32,8 +32,8 @@ export const useOverdueTaskCount = () => {
   const orgId = useOrganisation().id;
   const now = useCurrentTime();
   const { data: tasks } = useLocalQuery({
-    queryKey: ["ownUnfinishedTasks", orgId],
-    read: (session) => listUnfinishedTasks(session, { orgId, assigneeId: session.userId }),
+    queryKey: ["ownTaskDeadlines", orgId],
+    read: (session) => listTaskDeadlines(session, { orgId, assigneeId: session.userId }),
     watches: { collections: ["tasks", "cases"] },
   });
   return tasks?.filter((task) => isTaskOverdue(task, now)).length;

@@ -25,8 +25,16 @@ const getFilterParams = ({ orgId, assigneeId = null }) => [
 ];
 
 /** `filter` is `{ orgId, assigneeId? }`. */
-export const listUnfinishedTasks = ({ database }, filter) =>
+const listUnfinishedTasks = ({ database }, filter) =>
   queryDocuments(database, `${WORKABLE_TASKS} AND is_open`, getFilterParams(filter));
+
+/** `{ status, dueAt }` of each unfinished task, which is enough to count the overdue ones. */
+export const listTaskDeadlines = ({ database }, filter) =>
+  database.all(
+    `SELECT json_extract(data, '$.status') AS status, json_extract(data, '$.dueAt') AS dueAt
+     FROM (${WORKABLE_TASKS} AND is_open)`,
+    getFilterParams(filter),
+  );
 
 const listDoneTasks = ({ database }, filter, limit) =>
   queryDocuments(
