@@ -196,6 +196,16 @@ describe("Tracking", () => {
     await screen.findByText("Wristwatch tagged at Chapel");
   });
 
+  test("an item starts at the decedent's location", async () => {
+    await launchWithTaggedCase();
+    await openTracking();
+    await screen.findByText("Tagged at Removal vehicle");
+
+    await pressButton("Add to tracking");
+
+    await screen.findByRole("radio", { name: "Removal vehicle", checked: true });
+  });
+
   test("an identity check says whether the tag matches, and records each result", async () => {
     const { margaret, phone } = await launchWithTaggedCase();
     await openTracking();

@@ -14,6 +14,7 @@ import RecordFields from "../form/RecordFields";
 import CareAlertBanners from "../overview/CareAlertBanners";
 import CaseCaption from "./CaseCaption";
 import ChecklistScanField from "./ChecklistScanField";
+import ChipsInput from "./ChipsInput";
 import ConfirmationField from "./ConfirmationField";
 import EntryFormPage from "./EntryFormPage";
 import ScanStep from "./ScanStep";
@@ -84,7 +85,7 @@ const CremationChecklist = ({ caseSummary, location, isRelease = false, children
 
   const renderInputs = {
     code: ({ error }) => <ChecklistScanField result={result} error={error} onScan={startScan} />,
-    pacemaker: (props) => <RadioChips {...props} options={props.field.options} />,
+    pacemaker: (props) => <ChipsInput {...props} />,
     isAuthorised: (props) => <ConfirmationField {...props} />,
     hasPermit: (props) => <ConfirmationField {...props} />,
     areBelongingsChecked: (props) => (

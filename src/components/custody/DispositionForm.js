@@ -4,16 +4,16 @@ import { useRecordContext } from "../../hooks/useRecordContext";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { saveCaseRecord } from "../../services/caseRecords";
-import RadioChips from "../common/RadioChips";
 import RecordFields from "../form/RecordFields";
 import CaseCaption from "./CaseCaption";
+import ChipsInput from "./ChipsInput";
 import EntryFormPage from "./EntryFormPage";
 import RefusalPage from "./RefusalPage";
 
 const TITLE = "Disposition";
 
 const RENDER_INPUTS = {
-  disposition: (props) => <RadioChips {...props} options={props.field.options} />,
+  disposition: (props) => <ChipsInput {...props} />,
 };
 
 const OpenCaseForm = ({ caseSummary, saveLabel, onSaved, children }) => {

@@ -5,14 +5,14 @@ import RecordFormPage from "../form/RecordFormPage";
 import ConnectionStrip from "../sync/ConnectionStrip";
 import AuthorNote from "./AuthorNote";
 
-/** The screen around a form that records one custody entry. */
-const EntryFormPage = ({ title, form, saveLabel, children }) => {
+/** The screen around a form that records one custody entry. See RecordFormPage for the props. */
+const EntryFormPage = ({ title, children, ...formProps }) => {
   const navigation = useNavigation();
   return (
     <>
       <HeaderBar title={title} onClose={navigation.goBack} />
       <ConnectionStrip />
-      <RecordFormPage form={form} saveLabel={saveLabel}>
+      <RecordFormPage {...formProps}>
         {children}
         <AuthorNote />
       </RecordFormPage>

@@ -8,9 +8,9 @@ import { joinDetails } from "../../../domain/joinDetails";
 import { formatPersonName } from "../../../domain/personName";
 import CasePickerSheet from "../../components/cases/CasePickerSheet";
 import Card from "../../components/common/Card";
-import RadioChips from "../../components/common/RadioChips";
 import SelectField from "../../components/common/SelectField";
 import CaseCaption from "../../components/custody/CaseCaption";
+import ChipsInput from "../../components/custody/ChipsInput";
 import EntryFormPage from "../../components/custody/EntryFormPage";
 import LocationField from "../../components/custody/LocationField";
 import TagCodeField from "../../components/custody/TagCodeField";
@@ -30,6 +30,12 @@ const saveAssignment = async (session, caseSummary, fields) => {
     });
   }
   await assignTag(session, caseSummary, fields);
+};
+
+// A decedent is tagged at the place of death, and belongings where the decedent is.
+const getLikelyLocation = (caseSummary, bodyTag) => {
+  if (!bodyTag) return caseSummary?.placeOfDeath ?? null;
+  return bodyTag.status === "inCare" ? bodyTag.lastLocation : null;
 };
 
 const CaseField = ({ caseSummary, onSelect }) => {
@@ -59,15 +65,15 @@ const AssignTagScreen = ({ route: { params } }) => {
   const organisation = useOrganisation();
   const [caseId, setCaseId] = useState(params.caseId ?? null);
   const caseSummary = useCase(caseId);
-  const isRemoval = !useCaseTags(caseId)?.some(isOnBody);
+  const bodyTag = useCaseTags(caseId)?.find(isOnBody);
 
   const form = useEntryForm({
     record: assignmentRecord,
     caseSummary,
     values: {
       code: params.code ?? null,
-      kind: isRemoval ? "decedent" : "item",
-      location: (isRemoval && caseSummary?.placeOfDeath) || null,
+      kind: bodyTag ? "item" : "decedent",
+      location: getLikelyLocation(caseSummary, bodyTag),
     },
     draftKey: `assignTag/${params.caseId ?? params.code}`,
     saveEntry: saveAssignment,
@@ -80,11 +86,10 @@ const AssignTagScreen = ({ route: { params } }) => {
   const locations = listLocations(organisation, caseSummary).filter(
     (location) => !isChecklistRequiredAt(organisation, { kind }, location),
   );
-  // At a removal the place of death is the likely answer, so it comes first.
   const orderedLocations = [...new Set([form.storedValues.location, ...locations].filter(Boolean))];
   const renderInputs = {
     code: (props) => <TagCodeField {...props} onScan={params.code ? undefined : startScan} />,
-    kind: (props) => <RadioChips {...props} options={props.field.options} />,
+    kind: (props) => <ChipsInput {...props} />,
     location: (props) => <LocationField {...props} locations={orderedLocations} />,
   };
 

@@ -1,19 +1,18 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { summarizeCare } from "../../../domain/custody/inCare";
-import { formatPersonName } from "../../../domain/personName";
-import AlertBanner from "../../components/common/AlertBanner";
 import EmptyState from "../../components/common/EmptyState";
 import HeaderBar from "../../components/common/HeaderBar";
 import ScrollPage from "../../components/common/ScrollPage";
 import SectionLabel from "../../components/common/SectionLabel";
-import SkeletonRows from "../../components/common/SkeletonRows";
+import SkeletonPage from "../../components/common/SkeletonPage";
 import useListContentStyle from "../../components/common/useListContentStyle";
+import NamesakeWarning from "../../components/custody/NamesakeWarning";
 import PersonInCareRow from "../../components/custody/PersonInCareRow";
+import { useIsRowStacked } from "../../components/lists/useIsRowStacked";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
-import { spacing } from "../../constants/theme";
+import FeedLoader from "../../components/sync/FeedLoader";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOrganisation } from "../../hooks/useOrganisation";
@@ -31,23 +30,12 @@ const toListItems = (locations) =>
     })),
   ]);
 
-const NamesakeWarnings = ({ namesakeGroups }) => (
-  <View style={styles.warnings}>
-    {namesakeGroups.map((cases) => (
-      <AlertBanner
-        key={cases[0].id}
-        tone="warning"
-        title={`${cases.length} people named ${cases[0].lastName}`}
-        message={`${cases.map(formatPersonName).join(" and ")}. Scan the tag before any move.`}
-      />
-    ))}
-  </View>
-);
-
 const CareList = ({ locations, namesakeGroups }) => {
   const now = useCurrentTime();
   const openCase = useOpenCase();
   const contentStyle = useListContentStyle();
+  const isStacked = useIsRowStacked();
+  const items = useMemo(() => toListItems(locations), [locations]);
 
   const renderItem = ({ item: { type, title, person, isFirst, isLast } }) =>
     type === "location" ? (
@@ -56,6 +44,7 @@ const CareList = ({ locations, namesakeGroups }) => {
       <PersonInCareRow
         person={person}
         now={now}
+        isStacked={isStacked}
         isFirst={isFirst}
         isLast={isLast}
         onPress={() => openCase(person.tag.caseId, "tracking")}
@@ -64,15 +53,26 @@ const CareList = ({ locations, namesakeGroups }) => {
 
   return (
     <FlashList
-      data={toListItems(locations)}
+      data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      ListHeaderComponent={<NamesakeWarnings namesakeGroups={namesakeGroups} />}
+      ListHeaderComponent={<NamesakeWarning groups={namesakeGroups} />}
       contentContainerStyle={contentStyle}
     />
   );
 };
+
+const NoPeopleState = ({ onScan }) => (
+  <ScrollPage>
+    <EmptyState
+      icon="account-group-outline"
+      title="No one is in our care"
+      message="People appear here, by location, from the moment they are tagged."
+      action={{ label: "Scan a tag", icon: "barcode-scan", onPress: onScan }}
+    />
+  </ScrollPage>
+);
 
 const InOurCareScreen = ({ navigation }) => {
   const { locations } = useOrganisation();
@@ -86,30 +86,15 @@ const InOurCareScreen = ({ navigation }) => {
     <>
       <HeaderBar title="In our care" onBack={navigation.goBack} />
       <ConnectionStrip />
-      {summary?.locations.length > 0 ? (
-        <CareList {...summary} />
-      ) : (
-        <ScrollPage>
-          {summary ? (
-            <EmptyState
-              icon="account-group-outline"
-              title="No one is in our care"
-              message="People appear here, by location, from the moment they are tagged."
-              action={{
-                label: "Scan a tag",
-                icon: "barcode-scan",
-                onPress: () => navigation.popTo("Main", { screen: "Scan" }),
-              }}
-            />
-          ) : (
-            <SkeletonRows />
-          )}
-        </ScrollPage>
+      {!summary && <SkeletonPage />}
+      {summary?.locations.length > 0 && <CareList {...summary} />}
+      {summary?.locations.length === 0 && (
+        <FeedLoader collection="tags">
+          <NoPeopleState onScan={() => navigation.popTo("Main", { screen: "Scan" })} />
+        </FeedLoader>
       )}
     </>
   );
 };
-
-const styles = StyleSheet.create({ warnings: { gap: spacing.sm } });
 
 export default InOurCareScreen;

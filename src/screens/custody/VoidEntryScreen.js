@@ -38,7 +38,7 @@ const VoidEntryScreen = ({ route }) => {
   if (!caseSummary || !entry) return null;
   const { event, icon, title } = entry;
   return (
-    <EntryFormPage title="Void entry" form={form} saveLabel="Void entry">
+    <EntryFormPage title="Void entry" form={form} saveLabel="Void entry" focusField="reason">
       <CaseCaption caseSummary={caseSummary}>
         <DetailRow
           icon={icon}
