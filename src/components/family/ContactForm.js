@@ -41,7 +41,7 @@ const ContactForm = ({ caseId, contact, onClose }) => {
   });
 
   return (
-    <RecordFormPage form={form}>
+    <RecordFormPage form={form} focusField={contact ? undefined : "name"}>
       <RecordFields form={form} />
       {contact && <RemoveContactButton contact={contact} onRemoved={onClose} />}
     </RecordFormPage>

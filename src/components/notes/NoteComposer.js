@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { getLengthError, MAX_NOTE_LENGTH } from "../../../domain/limits";
 import { EMPTY_MENTION_TEXT } from "../../../domain/mentions";
-import { spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import { createNote } from "../../services/notes";
 import AppText from "../common/AppText";
@@ -11,6 +11,7 @@ import ChoiceChip from "../common/ChoiceChip";
 import ComposerBar from "../common/ComposerBar";
 import ComposerInput from "../common/ComposerInput";
 import useComposer from "../composer/useComposer";
+import { useIsRowStacked } from "../lists/useIsRowStacked";
 import MentionInput from "../mentions/MentionInput";
 
 const EMPTY_DRAFT = { ...EMPTY_MENTION_TEXT, isSharedWithFamily: false };
@@ -24,7 +25,13 @@ const AudienceRow = ({ isSharedWithFamily, caption, onChange }) => (
       isSelected={isSharedWithFamily}
       onPress={() => onChange(!isSharedWithFamily)}
     />
-    <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.caption}>
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.caption}
+    >
       {isSharedWithFamily ? "The family will see this" : (caption ?? "Team only")}
     </AppText>
   </View>
@@ -32,6 +39,7 @@ const AudienceRow = ({ isSharedWithFamily, caption, onChange }) => (
 
 const NoteComposer = ({ caseId, onAdded }) => {
   const orgId = useOrganisation().id;
+  const hasShortPlaceholder = useIsRowStacked();
   const inputRef = useRef(null);
   const composer = useComposer({
     draftKey: `note/${caseId}`,
@@ -76,7 +84,7 @@ const NoteComposer = ({ caseId, onAdded }) => {
         >
           <ComposerInput
             aria-label="New note"
-            placeholder="Add a note or @mention"
+            placeholder={hasShortPlaceholder ? "Add a note" : "Add a note or @mention"}
             ref={inputRef}
             {...inputProps}
           />
@@ -89,12 +97,13 @@ const NoteComposer = ({ caseId, onAdded }) => {
 const styles = StyleSheet.create({
   audience: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
   },
-  caption: { flex: 1 },
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });
 
 export default NoteComposer;

@@ -10,10 +10,12 @@ import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
 import GroupedRow from "../common/GroupedRow";
 import Pill from "../common/Pill";
+import { useIsRowStacked } from "../lists/useIsRowStacked";
 
 const NotificationRow = ({ notification, isFirst, isLast, onPress }) => {
   const { colors } = useTheme();
   const organisation = useOrganisation();
+  const hasAvatar = !useIsRowStacked();
   const { kind, read, senderName, caseName, excerpt, orgId, orgName } = notification;
   const { icon, actionText } = getNotificationKind(kind);
   const otherOrgName = orgId === organisation.id ? null : orgName;
@@ -33,7 +35,7 @@ const NotificationRow = ({ notification, isFirst, isLast, onPress }) => {
       onPress={onPress}
       style={styles.row}
     >
-      <Avatar icon={icon} tone={read ? "neutral" : "primary"} />
+      {hasAvatar && <Avatar icon={icon} tone={read ? "neutral" : "primary"} />}
       <View style={styles.text}>
         <AppText>
           <AppText weight={read ? "medium" : "semibold"}>{senderName}</AppText> {actionText}

@@ -6,13 +6,14 @@ import { isCaseClosed } from "../../../domain/caseStatus";
 import { getTaskProgress, isTaskDone } from "../../../domain/task";
 import { formatTaskDue, groupTasks, isTaskOverdue } from "../../../domain/taskSchedule";
 import { sizes, spacing } from "../../constants/theme";
-import { useCase, useCaseDocuments } from "../../hooks/useDocuments";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useCase, useCaseDocuments } from "../../hooks/useDocuments";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
+import { useIsRowStacked } from "../lists/useIsRowStacked";
 import TaskCheckbox from "./TaskCheckbox";
 import useTaskActions from "./useTaskActions";
 
@@ -20,15 +21,16 @@ const VISIBLE_TASK_COUNT = 3;
 
 const NextTaskRow = ({ task, now, timeZone }) => {
   const { toggleTask, openTask } = useTaskActions();
+  const isStacked = useIsRowStacked();
   const isOverdue = isTaskOverdue(task, now);
   return (
     <Animated.View exiting={FadeOut} layout={LinearTransition}>
       <ListRow
         leading={<TaskCheckbox task={task} onToggle={toggleTask} />}
         onPress={() => openTask(task)}
-        style={styles.row}
+        style={[styles.row, isStacked && styles.stackedRow]}
       >
-        <AppText numberOfLines={2} style={styles.title}>
+        <AppText numberOfLines={2} style={!isStacked && styles.title}>
           {task.title}
         </AppText>
         {Boolean(task.dueAt) && (
@@ -84,6 +86,7 @@ const NextTasksCard = ({ caseId }) => {
 const styles = StyleSheet.create({
   rows: { paddingBottom: spacing.xs },
   row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  stackedRow: { flexDirection: "column", alignItems: "stretch", gap: 0 },
   title: { flex: 1 },
 });
 

@@ -13,6 +13,7 @@ import { useMembers } from "../../hooks/useMembers";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import SectionLabel from "../common/SectionLabel";
 import useListContentStyle from "../common/useListContentStyle";
+import { useIsRowStacked } from "../lists/useIsRowStacked";
 import TaskRow from "./TaskRow";
 import useTaskActions from "./useTaskActions";
 
@@ -56,6 +57,7 @@ const TaskList = ({
   const { timeZone } = useOrganisation();
   const now = useCurrentTime();
   const members = useMembers();
+  const isStacked = useIsRowStacked();
   const actions = useTaskActions();
   const contentStyle = useListContentStyle({ hasFloatingAction: !isReadOnly });
   const items = useMemo(
@@ -85,6 +87,7 @@ const TaskList = ({
           isFirst={isFirst}
           isLast={isLast}
           isReadOnly={isReadOnly}
+          isStacked={isStacked}
           actions={actions}
         />
       </Animated.View>

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { isTaskDone } from "../../../domain/task";
-import { radius } from "../../constants/theme";
+import { radius, spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import GroupedRow from "../common/GroupedRow";
 import SwipeToDone from "./SwipeToDone";
@@ -19,9 +19,21 @@ const TaskRow = ({
   isFirst,
   isLast,
   isReadOnly,
+  isStacked,
   actions,
 }) => {
   const isDone = isTaskDone(task);
+  const state = (
+    <View style={isStacked ? styles.lowerState : styles.sideState}>
+      <TaskStatusPill task={task} />
+      {Boolean(dateText) && (
+        <AppText variant="caption" color={isOverdue ? "error" : "textSecondary"}>
+          {dateText}
+        </AppText>
+      )}
+    </View>
+  );
+
   return (
     <SwipeToDone
       // An Undo can arrive before the swiped row has left, and must close it.
@@ -42,15 +54,9 @@ const TaskRow = ({
             {task.title}
           </AppText>
           <TaskCaption subject={subject} assignee={assignee} />
+          {isStacked && state}
         </View>
-        <View style={styles.state}>
-          <TaskStatusPill task={task} />
-          {Boolean(dateText) && (
-            <AppText variant="caption" color={isOverdue ? "error" : "textSecondary"}>
-              {dateText}
-            </AppText>
-          )}
-        </View>
+        {!isStacked && state}
       </GroupedRow>
     </SwipeToDone>
   );
@@ -61,7 +67,14 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { paddingVertical: 10 },
   text: { flex: 1, gap: 2 },
-  state: { maxWidth: "45%", alignItems: "flex-end", gap: 2 },
+  sideState: { maxWidth: "45%", alignItems: "flex-end", gap: 2 },
+  lowerState: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });
 
 export default memo(TaskRow);

@@ -7,7 +7,7 @@ import NotificationList from "../../components/notifications/NotificationList";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import FeedLoader from "../../components/sync/FeedLoader";
 import SyncIndicator from "../../components/sync/SyncIndicator";
-import { sizes } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, sizes } from "../../constants/theme";
 import { useAlertPermission } from "../../hooks/useAlertPermission";
 import { useUnreadNotificationCount } from "../../hooks/useNotifications";
 import { useSaveAction } from "../../hooks/useSaveAction";
@@ -23,7 +23,11 @@ const InboxScreen = () => {
     <View style={styles.screen}>
       <HeaderBar title="Notifications" actions={<SyncIndicator />}>
         <View style={styles.summary}>
-          <AppText color="onHeaderSecondary" style={styles.count}>
+          <AppText
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.count}
+          >
             {unreadCount > 0 ? `${unreadCount} unread` : "Nothing unread"}
           </AppText>
           {unreadCount > 0 && (
@@ -32,6 +36,7 @@ const InboxScreen = () => {
               isCompact
               icon="check-all"
               label="Mark all read"
+              maxFontScale={MAX_COMPACT_FONT_SCALE}
               onPress={() => runSave(markAllNotificationsRead)}
             />
           )}
