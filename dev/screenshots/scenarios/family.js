@@ -39,6 +39,17 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await press("Remove contact");
   await capture("family-contact-remove");
   await press("Cancel");
+  const contacts = await admin.firestore
+    .collection("cases/margaret-oneill/family")
+    .where("name", "==", "Claire O’Neill")
+    .get();
+  await contacts.docs[0].ref.update({
+    isDeleted: true,
+    version: FieldValue.increment(1),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+  await waitForText("This contact has been removed");
+  await capture("family-contact-removed");
   await press("Close");
   await press("Back");
   await press("Back");

@@ -28,6 +28,16 @@ const createOwnTask = (documentId, title, caseId = null) => ({
   changedFields: { title, assigneeId: "owen" },
 });
 
+// A listener would deliver documents written just now, and leave no older page to fetch.
+const backdateDocuments = async ({ firestore }, time) => {
+  const batch = firestore.batch();
+  for (const collection of ["notes", "messages"]) {
+    const { docs } = await firestore.collection(`cases/${LONG_CASE.id}/${collection}`).get();
+    for (const { ref } of docs) batch.update(ref, { updatedAt: new Date(time) });
+  }
+  await batch.commit();
+};
+
 const seedDocuments = async (admin) => {
   const { id: caseId, documentCount } = LONG_CASE;
   const time = Date.now() - HOUR_MS;
@@ -51,6 +61,7 @@ const seedDocuments = async (admin) => {
     };
     await storeInboundMessage(admin.firestore, message, sentAt);
   }
+  await backdateDocuments(admin, time);
   await applyChanges(admin, "dana", [
     createOwnTask("deleted", "Polish the hearse"),
     createOwnTask("uncached", "Renew the van’s permit"),

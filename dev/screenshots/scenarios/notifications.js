@@ -1,4 +1,4 @@
-export default async ({ page, capture, signIn }) => {
+export default async ({ page, capture, signIn, setOffline }) => {
   await signIn("dana");
   await page.getByText("Alder Creek Funeral Home").click();
   await page.getByRole("button", { name: "Not now" }).click();
@@ -9,6 +9,14 @@ export default async ({ page, capture, signIn }) => {
   await page.getByRole("button", { name: "Mark all read" }).click();
   await page.getByText("Nothing unread").waitFor();
   await capture("notifications-read");
+
+  await setOffline(true);
+  await page
+    .getByText(/^Offline/)
+    .last()
+    .waitFor();
+  await capture("notifications-offline");
+  await setOffline(false);
 
   await page.evaluate(() => globalThis.laurelDev.pushGateway.setPermissionGranted(false));
   await page.getByRole("tab", { name: "Settings" }).click();

@@ -1,14 +1,38 @@
-export default async ({ page, capture, signIn }) => {
+// The organisation-wide lists during a first sync, and in an organisation without data.
+import { createSteps } from "../featureSteps.js";
+
+const QUERY_URL = /:runQuery/;
+const DELAYED_COLLECTION = /"collectionId":"(tasks|tags|notifications)"/;
+
+const captureLists = async ({ capture }, { press }, state) => {
+  await press("Tasks", "tab");
+  await capture(`tasks-mine-${state}`);
+  await press("Notifications", "tab");
+  await capture(`notifications-${state}`);
+  await press("Scan", "tab");
+  await press("In our care");
+  await capture(`custody-in-our-care-${state}`);
+};
+
+export default async (context) => {
+  const { page, capture, signIn } = context;
+  const steps = createSteps(page);
+  let allowResponses;
+  const responsesAllowed = new Promise((resolve) => (allowResponses = resolve));
+  await page.route(QUERY_URL, async (route) => {
+    if (DELAYED_COLLECTION.test(route.request().postData())) await responsesAllowed;
+    await route.continue();
+  });
   await signIn("nora");
-  await page.getByRole("tab", { name: "Tasks" }).click();
-  await page.getByText("Nothing is assigned to you").waitFor();
-  await capture("tasks-mine-empty");
+  await captureLists(context, steps, "loading");
 
-  await page.getByRole("tab", { name: "All tasks" }).click();
-  await page.getByText("No tasks yet").waitFor();
+  allowResponses();
+  await steps.waitForText("No one is in our care");
+  await steps.press("Back");
+  await captureLists(context, steps, "empty");
+  await steps.press("Back");
+  await steps.press("Tasks", "tab");
+  await steps.press("All tasks", "tab");
+  await steps.waitForText("No tasks yet");
   await capture("tasks-all-empty");
-
-  await page.getByRole("tab", { name: "Notifications" }).click();
-  await page.getByText("No notifications").waitFor();
-  await capture("notifications-empty");
 };

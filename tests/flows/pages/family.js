@@ -25,11 +25,11 @@ export const sendReply = async (text) => {
 export const openContacts = () => pressText("Details");
 
 /** "Message 0" is the newest. */
-export const addPastMessages = async ({ orgId, caseId }, messageCount) => {
+export const addPastMessages = async ({ orgId, caseId }, messageCount, intervalMs = 60_000) => {
   const { firestore } = getAdmin();
   const batch = firestore.batch();
   for (let index = 0; index < messageCount; index += 1) {
-    const sentAt = Timestamp.fromMillis(Date.UTC(2025, 0, 9) - index * 60_000);
+    const sentAt = Timestamp.fromMillis(Date.UTC(2025, 0, 9) - index * intervalMs);
     // The emulator runs triggers one at a time, so 500 would stall the other tests. No trigger
     // matches this path, but the phone's collection-group queries do.
     batch.set(firestore.doc(`untriggered/${caseId}/messages/message-${index}`), {

@@ -21,11 +21,11 @@ export const addServerNote = async (member, caseId, changedFields) => {
  * Writes "Note 0" (the newest) and older notes, dated before any phone's sync cursor. Their parent
  * matches the phone's collection-group query but no trigger, which the emulator would run serially.
  */
-export const addPastNotes = async (fields, noteCount) => {
+export const addPastNotes = async (fields, noteCount, intervalMs = 60_000) => {
   const { firestore } = getAdmin();
   const batch = firestore.batch();
   for (let index = 0; index < noteCount; index += 1) {
-    const createdAt = Timestamp.fromMillis(Date.UTC(2025, 0, 9) - index * 60_000);
+    const createdAt = Timestamp.fromMillis(Date.UTC(2025, 0, 9) - index * intervalMs);
     batch.set(firestore.doc(`untriggered/${fields.caseId}/notes/note-${index}`), {
       ...fields,
       body: `Note ${index}`,
