@@ -125,8 +125,12 @@ const getEmbalmingAlert = ({ embalmingPermission, embalmingDecidedBy }) =>
       : "Permission refused",
   };
 
+// What people write in place of leaving the field blank.
+const NO_PRECAUTIONS = /^(no|none|none known|nil|n\/?a|-)\.?$/i;
+
 const getInfectionAlert = ({ infectionPrecautions }) =>
-  infectionPrecautions && {
+  infectionPrecautions &&
+  !NO_PRECAUTIONS.test(infectionPrecautions) && {
     id: "infectionPrecautions",
     icon: "biohazard",
     tone: "error",

@@ -4,6 +4,9 @@ test.each([
   [undefined, []],
   [{ pacemaker: "removed", embalmingPermission: "given" }, []],
   [{ pacemaker: "unknown" }, ["Pacemaker unknown"]],
+  [{ infectionPrecautions: "None." }, []],
+  [{ infectionPrecautions: "N/A" }, []],
+  [{ infectionPrecautions: "No contact without gloves" }, ["Infection precautions"]],
   [
     { pacemaker: "yes", embalmingPermission: "refused", infectionPrecautions: "Contact" },
     ["Pacemaker", "Do not embalm", "Infection precautions"],

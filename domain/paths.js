@@ -1,5 +1,7 @@
 export const getUserPath = (userId) => `users/${userId}`;
 
+export const getTotpSecretPath = (userId) => `totpSecrets/${userId}`;
+
 export const getOrganisationPath = (orgId) => `organisations/${orgId}`;
 
 export const getMemberPath = (orgId, userId) => `organisations/${orgId}/members/${userId}`;

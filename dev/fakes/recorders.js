@@ -7,7 +7,6 @@ export const createFakeHaptics = () => {
     notifySuccess: async () => void events.push("success"),
     notifyWarning: async () => void events.push("warning"),
     notifyError: async () => void events.push("error"),
-    notifySelection: async () => void events.push("selection"),
   };
 };
 

@@ -21,5 +21,5 @@ export async function seedEmulators({ auth, firestore, now = Date.now() }) {
     await provisionOrganisation({ auth, firestore }, { organisation, users });
   }
   await seedTwoFactor({ auth, firestore, email: TWO_FACTOR_LOGIN.email });
-  await seedCaseData({ auth, firestore, now });
+  await seedCaseData({ firestore, now });
 }

@@ -1,3 +1,4 @@
+import { getTotpSecretPath, getUserPath } from "../../domain/paths.js";
 import { createEnrolment } from "../../functions/src/twoFactor/attempts.js";
 
 export const TWO_FACTOR_SECRET = "LAURELDEVELOPMENTSECRET234567ABC";
@@ -7,7 +8,7 @@ export const seedTwoFactor = async ({ auth, firestore, email }) => {
   const { uid } = await auth.getUserByEmail(email);
   await firestore
     .batch()
-    .set(firestore.doc(`totpSecrets/${uid}`), createEnrolment(TWO_FACTOR_SECRET))
-    .update(firestore.doc(`users/${uid}`), { twoFactorEnabled: true, twoFactorVersion: 1 })
+    .set(firestore.doc(getTotpSecretPath(uid)), createEnrolment(TWO_FACTOR_SECRET))
+    .update(firestore.doc(getUserPath(uid)), { twoFactorEnabled: true, twoFactorVersion: 1 })
     .commit();
 };

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { maskNumber } from "../governmentNumber.js";
 import { UNKNOWN } from "../options.js";
+import { createFailure } from "../parseResult.js";
 import { isBlank, parseFieldValue, toTransform } from "./fieldSchema.js";
 
 const isInCountry = (field, { country }) => !field.countries || field.countries.includes(country);
@@ -80,7 +81,7 @@ export const defineRecord = ({ sections, groups = {}, rules = [] }) => {
       const result =
         field && isInCountry(field, context)
           ? parseFieldValue(field, value, context, currentValues?.[name])
-          : { success: false, error: `The field "${name}" cannot be saved for this organisation` };
+          : createFailure(`The field "${name}" cannot be saved for this organisation`);
       if (result.success) data[name] = result.data;
       else issues.push({ field: name, message: result.error });
     }

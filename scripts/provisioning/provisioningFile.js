@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalizeEmail } from "../../domain/email.js";
 import { MAX_TEXT_LENGTH } from "../../domain/limits.js";
 import { ROLE_LABELS } from "../../domain/roles.js";
 
@@ -6,7 +7,7 @@ const MIN_PASSWORD_LENGTH = 8;
 const MAX_DUE_DAY_COUNT = 3650;
 
 // A longer name or location would be refused in a mention or a check-in.
-const text = z
+const textSchema = z
   .string()
   .trim()
   .min(1, "must not be blank")
@@ -15,7 +16,9 @@ const text = z
     `must have at most ${MAX_TEXT_LENGTH} characters`,
   );
 // Ids become document ids, and `{userId}_{orgId}` joins them with an underscore.
-const id = z.string().regex(/^[A-Za-z0-9-]{1,64}$/, "must be 1 to 64 letters, digits or hyphens");
+const idSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9-]{1,64}$/, "must be 1 to 64 letters, digits or hyphens");
 
 function isTimeZone(timeZone) {
   try {
@@ -47,25 +50,29 @@ function reportUnknownValues(context, { path, values, knownValues, listName }) {
   });
 }
 
-const caseTypeSchema = z.strictObject({ id, name: text, isPreNeed: z.boolean().default(false) });
+const caseTypeSchema = z.strictObject({
+  id: idSchema,
+  name: textSchema,
+  isPreNeed: z.boolean().default(false),
+});
 
 const taskTemplateSchema = z.strictObject({
-  id,
-  caseTypeIds: createUniqueArray(id).min(1, "must name at least one case type"),
-  title: text,
+  id: idSchema,
+  caseTypeIds: createUniqueArray(idSchema).min(1, "must name at least one case type"),
+  title: textSchema,
   dueDaysAfterDeath: z.int().min(0).max(MAX_DUE_DAY_COUNT).nullable().default(null),
 });
 
 const organisationSchema = z
   .strictObject({
-    id,
-    name: text,
+    id: idSchema,
+    name: textSchema,
     country: z.enum(["US", "CA"]),
-    timeZone: text.refine(isTimeZone, 'must be an IANA time zone, such as "America/Chicago"'),
-    plan: text.default("standard"),
-    ancestryOptions: createUniqueArray(text).default([]),
-    locations: createUniqueArray(text).min(1, "must list at least one location"),
-    crematoryLocations: createUniqueArray(text).default([]),
+    timeZone: textSchema.refine(isTimeZone, 'must be an IANA time zone, such as "America/Chicago"'),
+    plan: textSchema.default("standard"),
+    ancestryOptions: createUniqueArray(textSchema).default([]),
+    locations: createUniqueArray(textSchema).min(1, "must list at least one location"),
+    crematoryLocations: createUniqueArray(textSchema).default([]),
     caseTypes: createUniqueArray(caseTypeSchema, ["id"]).min(1, "must list at least one case type"),
     taskTemplates: createUniqueArray(taskTemplateSchema, ["id"]).default([]),
   })
@@ -87,9 +94,9 @@ const organisationSchema = z
   });
 
 const userSchema = z.strictObject({
-  id: id.optional(),
-  email: z.string().trim().toLowerCase().pipe(z.email("must be an email address")),
-  displayName: text,
+  id: idSchema.optional(),
+  email: z.string().overwrite(normalizeEmail).pipe(z.email("must be an email address")),
+  displayName: textSchema,
   role: z.enum(Object.keys(ROLE_LABELS)),
   password: z
     .string()

@@ -1,5 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { getUserPath } from "../../domain/paths.js";
+import { getTotpSecretPath, getUserPath } from "../../domain/paths.js";
 import { findAccount } from "./saveUser.js";
 
 /** Switches two-factor off for the user with `email`, and signs them out on every device. */
@@ -15,6 +15,6 @@ export async function resetEnrolment({ auth, firestore }, email) {
       twoFactorEnabled: false,
       twoFactorVersion: FieldValue.increment(1),
     })
-    .delete(firestore.doc(`totpSecrets/${account.uid}`))
+    .delete(firestore.doc(getTotpSecretPath(account.uid)))
     .commit();
 }

@@ -1,8 +1,7 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 
 export const createHaptics = () => ({
   notifySuccess: () => notificationAsync(NotificationFeedbackType.Success),
   notifyWarning: () => notificationAsync(NotificationFeedbackType.Warning),
   notifyError: () => notificationAsync(NotificationFeedbackType.Error),
-  notifySelection: () => selectionAsync(),
 });

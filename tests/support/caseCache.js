@@ -14,9 +14,9 @@ import { createCaseSummary } from "./sampleCases.js";
 export const ORG_ID = "alder-creek";
 export const USER_ID = "dana";
 
-const cleanUps = [];
+const cleanups = [];
 
-afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
+afterEach(() => Promise.all(cleanups.splice(0).map((cleanup) => cleanup())));
 
 /** A session on real SQLite and without a server. `store` caches documents as a listener would. */
 export const openCaseCache = async () => {
@@ -24,7 +24,7 @@ export const openCaseCache = async () => {
   const adapters = { ...createFakeAdapters(), database: createNodeDatabase(directory) };
   const database = await openUserDatabase(adapters, USER_ID);
   const serverClock = await createServerClock(database, adapters.clock);
-  cleanUps.push(async () => {
+  cleanups.push(async () => {
     await database.close();
     rmSync(directory, { recursive: true });
   });

@@ -15,10 +15,6 @@
         <h1 id="case-name">No case chosen</h1>
         <p id="case-caption"></p>
       </div>
-      <label
-        >Case
-        <select id="case-picker"></select
-      ></label>
     </header>
     <main>
       <div class="column">

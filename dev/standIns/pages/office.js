@@ -1,10 +1,10 @@
 import {
   createElement,
-  createNoteItem,
   formatTime,
   getElement,
   postJson,
-  renderList,
+  renderNotes,
+  showStatus,
   startPage,
   subscribe,
 } from "./page.js";
@@ -40,10 +40,9 @@ const renderVitals = (latestFields) => {
   getElement("controls").disabled = false;
 };
 
-const renderNotes = (notes) =>
-  renderList(
-    "notes",
-    notes.map(({ body, time }) => createNoteItem(body, formatTime(time))),
+const renderLatestNotes = (notes) =>
+  renderNotes(
+    notes.map(({ body, time }) => ({ body, caption: formatTime(time) })),
     "No notes yet.",
   );
 
@@ -53,16 +52,16 @@ const saveField = async (event) => {
   const changedFields = { [name]: getElement("value").value };
   try {
     const { status, message } = await postJson("vitals", { changedFields, baseValues });
-    getElement("status").textContent = RESULT_TEXTS[status] ?? message ?? status;
+    showStatus(RESULT_TEXTS[status] ?? message ?? status);
     editedField = null;
   } catch (error) {
-    getElement("status").textContent = error.message;
+    showStatus(error.message);
   }
 };
 
 await startPage(() => {
   subscribe("vitals", renderVitals);
-  subscribe("notes", renderNotes);
+  subscribe("notes", renderLatestNotes);
   getElement("field").onchange = fillValue;
   getElement("value").oninput = () => (editedField ??= findSelectedField());
   getElement("form").onsubmit = saveField;

@@ -19,8 +19,15 @@ export const renderList = (id, items, emptyText) =>
     ...(items.length > 0 ? items : [createElement("li", "caption", emptyText)]),
   );
 
-export const createNoteItem = (body, caption) =>
+const createNoteItem = ({ body, caption }) =>
   createElement("li", "note", createElement("p", "", body), createElement("p", "caption", caption));
+
+export const renderNotes = (notes, emptyText) =>
+  renderList("notes", notes.map(createNoteItem), emptyText);
+
+export const showStatus = (text) => {
+  getElement("status").textContent = text;
+};
 
 export const subscribe = (name, onValue) => {
   new EventSource(getApiUrl(name)).onmessage = ({ data }) => onValue(JSON.parse(data));
@@ -49,7 +56,8 @@ export const startPage = async (showCase) => {
     if (cases.length > 0) openCase(cases[0].id);
     return;
   }
-  const picker = getElement("case-picker");
+  const picker = createElement("select", "");
+  document.querySelector("header").append(createElement("label", "", "Case ", picker));
   cases.sort((first, second) => first.name.localeCompare(second.name));
   picker.append(...cases.map(({ id, name, orgId }) => new Option(`${name} (${orgId})`, id)));
   picker.value = caseId;

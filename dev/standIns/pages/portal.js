@@ -1,10 +1,11 @@
 import {
   createElement,
-  createNoteItem,
   formatTime,
   getElement,
   postJson,
   renderList,
+  renderNotes,
+  showStatus,
   startPage,
   subscribe,
 } from "./page.js";
@@ -24,23 +25,22 @@ const renderThread = ({ entries, isFailing }) => {
   const notes = entries
     .filter(({ type }) => type === "note.shared")
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt))
-    .map(({ body, authorName, createdAt }) =>
-      createNoteItem(body, `${authorName} · ${formatTime(createdAt)}`),
-    );
+    .map(({ body, authorName, createdAt }) => ({
+      body,
+      caption: `${authorName} · ${formatTime(createdAt)}`,
+    }));
   renderList("messages", messages.map(createMessageItem), "No messages yet.");
-  renderList("notes", notes, "The funeral home has shared no notes.");
+  renderNotes(notes, "The funeral home has shared no notes.");
   getElement("messages").scrollTop = getElement("messages").scrollHeight;
   getElement("failure").checked = isFailing;
 };
 
-const showError = ({ message }) => {
-  getElement("status").textContent = message;
-};
+const showError = ({ message }) => showStatus(message);
 
 const sendMessage = async (event) => {
   event.preventDefault();
   const body = getElement("body");
-  getElement("status").textContent = "";
+  showStatus("");
   event.submitter.disabled = true;
   try {
     await postJson("messages", { senderName: getElement("sender").value, body: body.value });

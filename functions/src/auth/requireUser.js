@@ -1,4 +1,5 @@
 import { HttpsError } from "firebase-functions/https";
+import { getUserPath } from "../../../domain/paths.js";
 import { isTokenCurrent } from "../../../domain/twoFactor.js";
 
 const createStaleTokenError = () =>
@@ -8,7 +9,7 @@ const loadCaller = async (firestore, request) => {
   if (!request.auth) {
     throw new HttpsError("unauthenticated", "The request has no ID token.");
   }
-  const snapshot = await firestore.doc(`users/${request.auth.uid}`).get();
+  const snapshot = await firestore.doc(getUserPath(request.auth.uid)).get();
   if (!snapshot.exists) {
     throw new HttpsError("unauthenticated", `users/${request.auth.uid} does not exist.`);
   }

@@ -1,6 +1,7 @@
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { HttpsError, onCall } from "firebase-functions/https";
+import { getTotpSecretPath, getUserPath } from "../../../domain/paths.js";
 import { requireFirstFactor, requireUser } from "../auth/requireUser.js";
 import { createEnrolment } from "./attempts.js";
 import { redeemCode } from "./redeemCode.js";
@@ -28,11 +29,11 @@ export const enrollTotp = onCall(async (request) => {
   const secret = generateSecret();
 
   await firestore.runTransaction(async (transaction) => {
-    const user = await transaction.get(firestore.doc(`users/${id}`));
+    const user = await transaction.get(firestore.doc(getUserPath(id)));
     if (user.get("twoFactorEnabled")) {
       throw new HttpsError("failed-precondition", `User ${id} already has twoFactorEnabled.`);
     }
-    transaction.set(firestore.doc(`totpSecrets/${id}`), createEnrolment(secret));
+    transaction.set(firestore.doc(getTotpSecretPath(id)), createEnrolment(secret));
   });
   return { secret, uri: createEnrolmentUri(secret, email) };
 });

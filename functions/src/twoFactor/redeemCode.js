@@ -1,4 +1,5 @@
 import { HttpsError } from "firebase-functions/https";
+import { getTotpSecretPath, getUserPath } from "../../../domain/paths.js";
 import { normalizeTotpCode } from "../../../domain/twoFactor.js";
 import { evaluateAttempt } from "./attempts.js";
 
@@ -16,8 +17,8 @@ export const redeemCode = async (firestore, { userId, code, onAccepted }) => {
   if (typeof code !== "string") {
     throw new HttpsError("invalid-argument", "code must be a string.");
   }
-  const userRef = firestore.doc(`users/${userId}`);
-  const enrolmentRef = firestore.doc(`totpSecrets/${userId}`);
+  const userRef = firestore.doc(getUserPath(userId));
+  const enrolmentRef = firestore.doc(getTotpSecretPath(userId));
 
   // The refusal is thrown after the commit: throwing inside would roll back the failure count.
   const { attempt, result } = await firestore.runTransaction(async (transaction) => {

@@ -7,9 +7,9 @@ import { createTrackedCase } from "../../support/custody.js";
 import { createMember } from "../../support/mutations.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { createDeviceProcess } from "./deviceProcess.js";
+import { startFunctionInstance } from "./functionInstance.js";
 import { OPERATIONS } from "./operations.js";
 import { checkCache, checkLedger, createLedger } from "./oracle.js";
-import { createSerialGateway } from "./serialGateway.js";
 
 const SHARED_CASE_COUNT = 4;
 const CACHED_COLLECTIONS = ["cases", "vitals", "notes", "tags", "scanEvents"];
@@ -70,9 +70,9 @@ export const runSimulation = async (scripts, { beforeRelaunch } = {}) => {
   const { id: orgId } = await createOrganisation();
   const users = await Promise.all(scripts.map(() => createMember(orgId)));
   const trackedCases = await createSharedCases(orgId, users[0]);
-  const gateway = await createSerialGateway();
+  const instance = await startFunctionInstance();
   const devices = await Promise.all(
-    users.map((user) => createDeviceProcess(user, orgId, gateway.ports)),
+    users.map((user) => createDeviceProcess(user, orgId, instance.ports)),
   );
   const ledger = createLedger();
 
@@ -102,6 +102,6 @@ export const runSimulation = async (scripts, { beforeRelaunch } = {}) => {
     return { ledger, findings: [...checkLedger(ledger, server), ...differences.flat()] };
   } finally {
     await Promise.all(devices.map((device) => device.close()));
-    await gateway.close();
+    await instance.close();
   }
 };
