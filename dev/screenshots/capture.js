@@ -1,6 +1,6 @@
 import path from "node:path";
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "../../tests/browser/support/browser.js";
-import { findViolations } from "./audit.js";
+import { findViolations, isSheetCoveredByToast } from "./audit.js";
 import { setTextScale } from "./textScale.js";
 
 export const OUTPUT_DIRECTORY = path.resolve(".cache/screenshots");
@@ -48,6 +48,7 @@ export async function capturePage(page, name, { variantNames, onProblem }) {
     const variant = VARIANTS[variantName];
     await applyVariant(page, variant);
     await saveSettledScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}${variant.suffix}.png`));
+    if (await isSheetCoveredByToast(page)) onProblem(`A toast covers a sheet (${variantName})`);
     if (!variant.isAudited) continue;
     for (const violation of await findViolations(page)) onProblem(`axe: ${violation}`);
   }

@@ -7,7 +7,13 @@ export * from "./themeTypography";
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { input: 8, card: 12, button: 12, floating: 16, sheet: 24, full: 999 };
-export const sizes = { touchTarget: 44, control: 48, floatingAction: 56, maxColumnWidth: 640 };
+export const sizes = {
+  touchTarget: 44,
+  control: 48,
+  floatingAction: 56,
+  sheetPadding: 20,
+  maxColumnWidth: 640,
+};
 export const shadows = { floating: "0 4px 14px rgba(8, 32, 58, 0.28)" };
 export const MOTION_DURATION_MS = 220;
 export const DISABLED_OPACITY = 0.45;

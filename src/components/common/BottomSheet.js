@@ -4,11 +4,12 @@ import { Portal, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from "react-native-reanimated";
-import { columnStyle, MOTION_DURATION_MS, radius, spacing } from "../../constants/theme";
+import { columnStyle, MOTION_DURATION_MS, radius, sizes, spacing } from "../../constants/theme";
 import { useIsSheetCovered, useSheetDismissal } from "./SheetHost";
 import AppText from "./AppText";
 import SheetBody from "./SheetBody";
 import SheetHeader from "./SheetHeader";
+import { useToastClearance } from "./ToastLayoutProvider";
 import useAnnouncement from "./useAnnouncement";
 import useBackButton from "./useBackButton";
 import useDragToDismiss from "./useDragToDismiss";
@@ -49,6 +50,7 @@ const OpenSheet = ({
   const closeSheet = () => onClose();
   const { dragGesture, dragStyle } = useDragToDismiss(closeSheet);
   const isCovered = useIsSheetCovered(hasBackdrop);
+  const topMargin = Math.max(spacing.xl, useToastClearance());
   useBackButton(closeSheet);
   useSheetDismissal(closeSheet);
   useAnnouncement(label);
@@ -57,10 +59,11 @@ const OpenSheet = ({
     <View aria-hidden={isCovered} pointerEvents="box-none" style={styles.layer}>
       {hasBackdrop && <Backdrop onPress={closeSheet} />}
       <KeyboardAvoidingView
+        testID="sheet-container"
         behavior="padding"
         pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.layer, { paddingTop: insets.top + spacing.xl }]}
+        style={[styles.layer, { paddingTop: insets.top + topMargin }]}
       >
         <Animated.View
           entering={SlideInDown.duration(MOTION_DURATION_MS)}
@@ -112,8 +115,6 @@ const BottomSheet = ({ isOpen, ...sheetProps }) =>
     </Portal>
   ) : null;
 
-const SHEET_PADDING = 20;
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   layer: { flex: 1, justifyContent: "flex-end" },
@@ -125,11 +126,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  header: { paddingHorizontal: SHEET_PADDING, paddingVertical: spacing.sm },
-  message: { paddingHorizontal: SHEET_PADDING, paddingBottom: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: SHEET_PADDING, paddingVertical: spacing.xs },
-  rows: { paddingHorizontal: SHEET_PADDING - spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: SHEET_PADDING, paddingTop: spacing.md },
+  header: { paddingHorizontal: sizes.sheetPadding, paddingVertical: spacing.sm },
+  message: { paddingHorizontal: sizes.sheetPadding, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: sizes.sheetPadding, paddingVertical: spacing.xs },
+  rows: { paddingHorizontal: sizes.sheetPadding - spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.sheetPadding, paddingTop: spacing.md },
 });
 
 export default BottomSheet;

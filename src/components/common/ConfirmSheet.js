@@ -1,5 +1,3 @@
-import { useEffect } from "react";
-import Toast from "react-native-toast-message";
 import ActionButton from "./ActionButton";
 import BottomSheet from "./BottomSheet";
 
@@ -12,30 +10,22 @@ const ConfirmSheet = ({
   onConfirm,
   onClose,
   ...sheetProps
-}) => {
-  const { isOpen } = sheetProps;
-  // An earlier toast would cover the warning.
-  useEffect(() => {
-    if (isOpen) Toast.hide();
-  }, [isOpen]);
-
-  return (
-    <BottomSheet
-      onClose={onClose}
-      footer={
-        <>
-          <ActionButton
-            variant={isDestructive ? "danger" : "primary"}
-            label={confirmLabel}
-            isLoading={isLoading}
-            onPress={() => onConfirm()}
-          />
-          <ActionButton variant="text" label={cancelLabel} onPress={() => onClose()} />
-        </>
-      }
-      {...sheetProps}
-    />
-  );
-};
+}) => (
+  <BottomSheet
+    onClose={onClose}
+    footer={
+      <>
+        <ActionButton
+          variant={isDestructive ? "danger" : "primary"}
+          label={confirmLabel}
+          isLoading={isLoading}
+          onPress={() => onConfirm()}
+        />
+        <ActionButton variant="text" label={cancelLabel} onPress={() => onClose()} />
+      </>
+    }
+    {...sheetProps}
+  />
+);
 
 export default ConfirmSheet;

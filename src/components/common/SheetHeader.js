@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from "../../constants/theme";
 import AppText from "./AppText";
 import IconAction from "./IconAction";
 
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: "row",
     alignItems: "flex-start",
-    paddingLeft: 20,
+    paddingLeft: sizes.sheetPadding,
     paddingRight: spacing.sm,
     paddingBottom: spacing.sm,
   },

@@ -11,6 +11,7 @@ import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { darkTheme, lightTheme } from "../../constants/theme";
+import ToastLayoutProvider from "./ToastLayoutProvider";
 
 // The icon font loads here too, so that the first screen does not render without its icons.
 const FONT_SOURCES = {
@@ -34,7 +35,7 @@ const ThemeProviders = ({ children }) => {
         <KeyboardProvider>
           <PaperProvider theme={theme}>
             <StatusBar style="light" />
-            {children}
+            <ToastLayoutProvider>{children}</ToastLayoutProvider>
           </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

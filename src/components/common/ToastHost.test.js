@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 import { renderWithTheme } from "../../../tests/support/renderWithTheme";
+import BottomSheet from "./BottomSheet";
 import { showToast } from "./showToast";
 
 jest.useFakeTimers();
@@ -26,4 +27,41 @@ test("a toast hides after its timeout", () => {
   act(() => jest.runOnlyPendingTimers());
 
   expect(screen.queryByRole("alert")).toBeNull();
+});
+
+describe("with a sheet open", () => {
+  const TOAST_HEIGHT = 90;
+
+  const showMeasuredToast = () => {
+    act(() => showToast({ title: "Change not accepted" }));
+    fireEvent(screen.getByTestId("toast"), "layout", {
+      nativeEvent: { layout: { height: TOAST_HEIGHT } },
+    });
+  };
+  const openSheet = () => screen.rerenderAsync(<BottomSheet isOpen title="Sort" />);
+
+  test("a toast that was already visible moves to the top of the screen", async () => {
+    showMeasuredToast();
+
+    await openSheet();
+
+    expect(screen.getByTestId("toast-container")).toHaveStyle({ top: 0, height: TOAST_HEIGHT });
+  });
+
+  test("the sheet starts below a toast", async () => {
+    await openSheet();
+
+    showMeasuredToast();
+
+    expect(screen.getByTestId("sheet-container")).toHaveStyle({ paddingTop: TOAST_HEIGHT });
+  });
+
+  test("the sheet does not move when the toast times out", async () => {
+    await openSheet();
+    showMeasuredToast();
+
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(screen.getByTestId("sheet-container")).toHaveStyle({ paddingTop: TOAST_HEIGHT });
+  });
 });
