@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { isCaseClosed } from "../../../domain/caseStatus";
-import { formatPersonName } from "../../../domain/personName";
 import { useCase } from "../../hooks/useDocuments";
-import HeaderBar from "../common/HeaderBar";
-import ConnectionStrip from "../sync/ConnectionStrip";
+import CaseScreenHeader from "../overview/CaseScreenHeader";
 import ClosedCaseNotice from "./ClosedCaseNotice";
 
 /** The header and notices above a form. The case can be closed while the form is open. */
@@ -13,12 +11,7 @@ const CaseFormFrame = ({ caseId, title, children }) => {
   const caseSummary = useCase(caseId);
   return (
     <>
-      <HeaderBar
-        title={title}
-        subtitle={caseSummary && formatPersonName(caseSummary)}
-        onClose={navigation.goBack}
-      />
-      <ConnectionStrip />
+      <CaseScreenHeader caseId={caseId} title={title} onClose={navigation.goBack} />
       {caseSummary && isCaseClosed(caseSummary) && <ClosedCaseNotice />}
       {children}
     </>

@@ -5,8 +5,8 @@ import { useCase } from "../../hooks/useDocuments";
 import HeaderBar from "../common/HeaderBar";
 import ConnectionStrip from "../sync/ConnectionStrip";
 
-/** The header of a screen that opens over a case. It keeps the person's name in view. */
-const CaseScreenHeader = ({ caseId, title }) => {
+/** The header of a screen that opens over a case. It has Back, or Close with `onClose`. */
+const CaseScreenHeader = ({ caseId, title, onClose }) => {
   const navigation = useNavigation();
   const caseSummary = useCase(caseId);
   return (
@@ -14,7 +14,8 @@ const CaseScreenHeader = ({ caseId, title }) => {
       <HeaderBar
         title={title}
         subtitle={caseSummary && formatPersonName(caseSummary)}
-        onBack={navigation.goBack}
+        onBack={onClose ? undefined : navigation.goBack}
+        onClose={onClose}
       />
       <ConnectionStrip />
     </>

@@ -1,10 +1,9 @@
 import { useState } from "react";
 
 import { passwordResetSchema } from "../../../domain/credentials";
-import AccountField from "../../components/auth/AccountField";
+import AccountFormFooter from "../../components/auth/AccountFormFooter";
 import AuthLayout from "../../components/auth/AuthLayout";
-import ButtonStack from "../../components/auth/ButtonStack";
-import SubmitButton from "../../components/auth/SubmitButton";
+import EmailField from "../../components/auth/EmailField";
 import ActionButton from "../../components/common/ActionButton";
 import AlertBanner from "../../components/common/AlertBanner";
 import useBackButton from "../../components/common/useBackButton";
@@ -34,29 +33,21 @@ const PasswordResetScreen = ({ initialEmail, onBack }) => {
           isAnnounced
           message={`If ${recipient} has an account, a link to choose a new password is on its way.`}
         />
-        <ButtonStack>
-          <ActionButton label="Back to sign in" onPress={onBack} />
-        </ButtonStack>
+
+        <ActionButton label="Back to sign in" onPress={onBack} />
       </AuthLayout>
     );
   }
 
   return (
     <AuthLayout title="Reset password" message="We will email you a link to choose a new one.">
-      <AccountField
+      <EmailField form={form} returnKeyType="send" onSubmitEditing={() => form.handleSubmit()} />
+      <AccountFormFooter
         form={form}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoComplete="username"
-        enterKeyHint="send"
-        onSubmitEditing={() => form.handleSubmit()}
+        errorMessage={errorMessage}
+        submitLabel="Send link"
+        secondaryAction={{ label: "Back to sign in", onPress: onBack }}
       />
-      {errorMessage && <AlertBanner isAnnounced message={errorMessage} />}
-      <ButtonStack>
-        <SubmitButton form={form} label="Send link" />
-        <ActionButton variant="text" label="Back to sign in" onPress={onBack} />
-      </ButtonStack>
     </AuthLayout>
   );
 };

@@ -2,12 +2,10 @@ import { useRef } from "react";
 
 import { signInSchema } from "../../../domain/credentials";
 import AccountField from "../../components/auth/AccountField";
+import AccountFormFooter from "../../components/auth/AccountFormFooter";
 import AuthLayout from "../../components/auth/AuthLayout";
-import ButtonStack from "../../components/auth/ButtonStack";
+import EmailField from "../../components/auth/EmailField";
 import SignInNotices from "../../components/auth/SignInNotices";
-import SubmitButton from "../../components/auth/SubmitButton";
-import ActionButton from "../../components/common/ActionButton";
-import AlertBanner from "../../components/common/AlertBanner";
 import { useAccount } from "../../hooks/useAccount";
 import { useAccountForm } from "../../hooks/useAccountForm";
 
@@ -32,13 +30,9 @@ const SignInScreen = ({ initialEmail, onEmailChange, onForgotPassword }) => {
   return (
     <AuthLayout title="Sign in">
       <SignInNotices />
-      <AccountField
+      <EmailField
         form={form}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoComplete="username"
-        enterKeyHint="next"
+        returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current.focus()}
       />
@@ -52,11 +46,12 @@ const SignInScreen = ({ initialEmail, onEmailChange, onForgotPassword }) => {
         returnKeyType="go"
         onSubmitEditing={() => form.handleSubmit()}
       />
-      {errorMessage && <AlertBanner isAnnounced message={errorMessage} />}
-      <ButtonStack>
-        <SubmitButton form={form} label="Sign in" />
-        <ActionButton variant="text" label="Forgot password?" onPress={openPasswordReset} />
-      </ButtonStack>
+      <AccountFormFooter
+        form={form}
+        errorMessage={errorMessage}
+        submitLabel="Sign in"
+        secondaryAction={{ label: "Forgot password?", onPress: openPasswordReset }}
+      />
     </AuthLayout>
   );
 };

@@ -1,33 +1,20 @@
 import { formatCalendarDate, parseCalendarDate } from "../../../../domain/calendarDate";
+import { getTextFieldProps } from "./getTextFieldProps";
 import PickerTextField from "./PickerTextField";
 
-const DateInput = ({
-  form,
-  field,
-  inputRef,
-  label,
-  value,
-  hint,
-  error,
-  onChange,
-  onBlur,
-  returnKeyProps,
-}) => (
-  <PickerTextField
-    ref={inputRef}
-    mode="date"
-    label={label}
-    value={value}
-    parsedValue={parseCalendarDate(value, form.context).data}
-    maximumValue={field.isPastOnly ? form.context.currentDate : undefined}
-    format={formatCalendarDate}
-    placeholder={field.allowsUnknown ? "Month day, year, or Unknown" : "Month day, year"}
-    hint={hint}
-    error={error}
-    onChangeText={onChange}
-    onBlur={onBlur}
-    {...returnKeyProps}
-  />
-);
+const DateInput = (props) => {
+  const { form, field, value } = props;
+
+  return (
+    <PickerTextField
+      {...getTextFieldProps(props)}
+      mode="date"
+      parsedValue={parseCalendarDate(value, form.context).data}
+      maximumValue={field.isPastOnly ? form.context.currentDate : undefined}
+      format={formatCalendarDate}
+      placeholder={field.allowsUnknown ? "Month day, year, or Unknown" : "Month day, year"}
+    />
+  );
+};
 
 export default DateInput;

@@ -1,36 +1,21 @@
 import TextField from "../../common/TextField";
+import { getTextFieldProps } from "./getTextFieldProps";
 import { KEYBOARD_PROPS } from "./keyboardProps";
 
 // No `maxLength`: it would silently cut pasted text. Validation reports the count instead.
-const PlainInput = ({
-  field,
-  inputRef,
-  label,
-  value,
-  hint,
-  error,
-  onChange,
-  onFocus,
-  onBlur,
-  returnKeyProps,
-  trailingAction,
-}) => (
-  <TextField
-    ref={inputRef}
-    label={label}
-    value={value}
-    hint={hint}
-    error={error}
-    placeholder={
-      field.allowsUnknown && !field.isSensitive ? "Type Unknown if not known" : undefined
-    }
-    onChangeText={onChange}
-    onFocus={onFocus}
-    onBlur={onBlur}
-    trailingAction={trailingAction}
-    {...KEYBOARD_PROPS[field.input]}
-    {...(field.input !== "multiline" && returnKeyProps)}
-  />
-);
+const PlainInput = (props) => {
+  const { field, onFocus, trailingAction } = props;
+  const canTypeUnknown = field.allowsUnknown && !field.isSensitive;
+
+  return (
+    <TextField
+      {...getTextFieldProps(props)}
+      {...KEYBOARD_PROPS[field.input]}
+      placeholder={canTypeUnknown ? "Type Unknown if not known" : undefined}
+      onFocus={onFocus}
+      trailingAction={trailingAction}
+    />
+  );
+};
 
 export default PlainInput;
