@@ -6,9 +6,13 @@ const AXE_FILE = createRequire(import.meta.url).resolve("axe-core/axe.min.js");
 async function runAxe() {
   const { axe, innerWidth } = globalThis;
   const getWords = (text) => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  // Initials and icons are pictures that the browser draws from text. A badge is read by its name.
   const getVisibleWords = (node) => {
     if (node.nodeType === node.TEXT_NODE) return getWords(node.textContent);
-    return node.ariaHidden === "true" ? [] : [...node.childNodes].flatMap(getVisibleWords);
+    if (node.ariaHidden === "true") return [];
+    return node.role === "img"
+      ? getWords(node.ariaLabel ?? "")
+      : [...node.childNodes].flatMap(getVisibleWords);
   };
 
   // A covered screen, an inactive tab or the page under a sheet or the lock. Only a browser's Tab
@@ -20,17 +24,16 @@ async function runAxe() {
   const isSelectField = (element) =>
     element.parentElement.previousElementSibling?.textContent === element.ariaLabel;
 
-  // axe expects all of a row's text as one phrase. A row's name may reorder the words and explain
-  // them ("2 unread notes"), but is still reported when it omits one.
-  const hasEveryVisibleWord = (element) => {
-    const nameWords = getWords(element.ariaLabel ?? "");
-    return getVisibleWords(element).every((word) => nameWords.includes(word));
+  // WCAG 2.5.3, checked word by word: axe joins a row's separate texts without a space.
+  const hasVisibleTextInName = (element) => {
+    const toPhrase = (words) => ` ${words.join(" ")} `;
+    return toPhrase(getWords(element.ariaLabel ?? "")).includes(toPhrase(getVisibleWords(element)));
   };
 
   const exclusions = {
     "aria-hidden-focus": isCoveredLayer,
     "label-content-name-mismatch": (element) =>
-      isSelectField(element) || hasEveryVisibleWord(element),
+      isSelectField(element) || hasVisibleTextInName(element),
     // Asks for scrolling by a browser's arrow keys. A phone scrolls by touch or screen reader.
     "scrollable-region-focusable": () => true,
   };
@@ -50,4 +53,18 @@ export async function findViolations(page) {
   const isAxeLoaded = await page.evaluate(() => "axe" in globalThis);
   if (!isAxeLoaded) await page.addScriptTag({ path: AXE_FILE });
   return page.evaluate(runAxe);
+}
+
+/** Whether a toast covers part of an open sheet. */
+export function isSheetCoveredByToast(page) {
+  return page.evaluate(() => {
+    const { document } = globalThis;
+    const toastBottom = document
+      .querySelector("[data-testid=toast]")
+      ?.getBoundingClientRect().bottom;
+    const sheets = [...document.querySelectorAll("[role=dialog]")];
+    return sheets.some(
+      (sheet) => Math.round(toastBottom) > Math.ceil(sheet.getBoundingClientRect().top),
+    );
+  });
 }

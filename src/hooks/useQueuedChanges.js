@@ -1,5 +1,6 @@
 import {
   countQueuedChanges,
+  findBlockedEdit,
   listBlockedChanges,
   listQueuedChanges,
 } from "../services/queuedChanges";
@@ -8,12 +9,37 @@ import { useLocalQuery } from "./useLocalQuery";
 
 const NO_ENTRIES = [];
 
-const useQueueQuery = (name, read) =>
-  useLocalQuery({ queryKey: ["queue", name], read, watches: { collections: [MUTATIONS] } }).data;
+const useQueueQuery = (name, read, options) =>
+  useLocalQuery({
+    queryKey: ["queue", name],
+    read,
+    watches: { collections: [MUTATIONS] },
+    ...options,
+  }).data;
+
+const useBlockedQuery = (options) => useQueueQuery("blocked", listBlockedChanges, options);
 
 export const useQueuedChanges = () => useQueueQuery("all", listQueuedChanges);
 
-export const useBlockedChanges = () => useQueueQuery("blocked", listBlockedChanges) ?? NO_ENTRIES;
+export const useBlockedChanges = () => useBlockedQuery() ?? NO_ENTRIES;
+
+/**
+ * "failed" while any change to the case is rejected or in conflict, otherwise the summary's own
+ * `syncState`. The caller renders again only when its own case is affected.
+ */
+export const useCaseSyncState = ({ id, syncState }) => {
+  const select = (entries) => entries.some(({ mutation }) => mutation.caseId === id);
+  return useBlockedQuery({ select }) ? "failed" : syncState;
+};
+
+/**
+ * Returns `findBlockedEdit(fieldName)`: the rejected or conflicting entry that holds the author's
+ * value for that field of the document at `path`, if there is one.
+ */
+export const useBlockedEdits = (record, path) => {
+  const entries = useBlockedQuery({ enabled: Boolean(path) }) ?? NO_ENTRIES;
+  return (fieldName) => findBlockedEdit(entries, path, record.getFieldGroup(fieldName));
+};
 
 /** `{ waiting, conflict, failed }`, or undefined until SQLite has answered. */
 export const useQueueCounts = () => useQueueQuery("counts", countQueuedChanges);

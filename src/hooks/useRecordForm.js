@@ -11,6 +11,7 @@ import {
 } from "../../domain/records/edits";
 import { useDraftStorage } from "./useDraftStorage";
 import { useFieldRegistry } from "./useFieldRegistry";
+import { useBlockedEdits } from "./useQueuedChanges";
 
 const NO_EDITS = {};
 const NO_VALUES = {};
@@ -27,11 +28,20 @@ const toFormErrors = ({ issues }) =>
  *
  * `onSave({ changedFields, baseValues, values })` resolves once the change is durable, and rejects
  * otherwise; the error's `userMessage`, if any, is shown. `changedFields` may be empty.
- * `draftKey` must not change while the form is mounted.
+ * `draftKey` must not change while the form is mounted. `path` is the edited document's; a field
+ * of it that has a rejected or conflicting edit takes no new input until that edit is resolved.
  */
-export const useRecordForm = ({ record, values, draftKey, context, onSave }) => {
+export const useRecordForm = ({
+  record,
+  values,
+  path = values?.path,
+  draftKey,
+  context,
+  onSave,
+}) => {
   const storedValues = values ?? NO_VALUES;
   const registry = useFieldRegistry();
+  const findBlockedEdit = useBlockedEdits(record, path);
   const [isDraftRestored, setIsDraftRestored] = useState(false);
   const [saveError, setSaveError] = useState(null);
   const [announcement, setAnnouncement] = useState(null);
@@ -110,6 +120,7 @@ export const useRecordForm = ({ record, values, draftKey, context, onSave }) => 
   };
 
   const setInput = (name, input) => {
+    if (findBlockedEdit(name) && !getEdits()[name]) return;
     isSavedRef.current = false;
     formApi.setFieldValue(name, (edit) => ({
       input,
@@ -124,6 +135,7 @@ export const useRecordForm = ({ record, values, draftKey, context, onSave }) => 
     storedValues,
     formApi,
     registry,
+    findBlockedEdit,
     isDraftLoaded: draft.isLoaded,
     isDraftRestored,
     hasDraftFailed: draft.hasFailed,

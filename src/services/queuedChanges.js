@@ -13,6 +13,21 @@ export const listQueuedChanges = async ({ database }) =>
 export const listBlockedChanges = async ({ database }) =>
   (await readBlockedEntries(database)).map(withTitle);
 
+// The other fields of a conflicting edit are still shown with the author's values.
+const listWithheldFields = ({ mutation, result }) =>
+  result.conflicts?.flatMap(({ fields }) => fields) ?? Object.keys(mutation.changedFields);
+
+/**
+ * The first of `blockedEntries` that edits one of `fieldNames` in the document at `path`. A further
+ * edit would start from the server's value, and conflict with this one once it is sent again.
+ */
+export const findBlockedEdit = (blockedEntries, path, fieldNames) =>
+  blockedEntries.find((entry) => {
+    const { isCreation, getPath } = getHandler(entry.mutation);
+    if (isCreation || getPath(entry.mutation) !== path) return false;
+    return listWithheldFields(entry).some((name) => fieldNames.includes(name));
+  });
+
 export const countQueuedChanges = ({ database }) => countQueueEntries(database);
 
 /** Keeps the author's values for `keptConflicts`, and the server's for the entry's others. */

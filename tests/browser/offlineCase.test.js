@@ -21,10 +21,10 @@ test("a case created offline arrives on a second device, active and numbered", a
   await page.getByRole("button", { name: "Create case" }).click();
   await page.getByRole("tab", { name: "Overview" }).waitFor();
   await page.reload();
-  await page.getByRole("button", { name: /^Ruth Takahashi, Draft, Waiting to sync/ }).waitFor();
+  await page.getByRole("button", { name: /^Ruth Takahashi, Waiting to sync, .*Draft$/ }).waitFor();
   await setOffline(false);
 
   const row = receiver.page.getByRole("button", { name: /^Ruth Takahashi/ });
-  expect(await row.getAttribute("aria-label")).toMatch(/^Ruth Takahashi, Active, \d{4}-0001/);
+  expect(await row.getAttribute("aria-label")).toMatch(/^Ruth Takahashi, \d{4}-0001, .*Active/);
   expect(receiver.errors).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { launchSignedIn, pressButton, selectTab, typeText } from "../support/app";
 import { createTeam } from "../support/mutations";
 import {
+  chooseCaseAction,
   openCase,
   openVitalsForm,
   readServerRecord,
@@ -78,6 +79,77 @@ test("after a relaunch the conflict is reachable from the case", async () => {
   await phone.relaunch();
   await openCase();
   await pressButton("Review Vitals");
+
+  expect(await screen.findByText(SHEET_TITLE)).toBeOnTheScreen();
+});
+
+test("the case's row needs attention until the conflict is resolved", async () => {
+  await causeConflict();
+  await pressButton("Close");
+  await pressButton("Back");
+  await screen.findByRole("button", { name: /^Margaret O’Neill.*Needs attention/ });
+
+  await openCase();
+  await pressButton("Review Vitals");
+  await pressButton("Keep selected");
+  await waitUntilSynced();
+
+  expect(screen.queryByText("Needs attention")).toBeNull();
+});
+
+test("a field in conflict asks for the choice before it can be edited again", async () => {
+  await causeConflict();
+  await pressButton("Close");
+  await openVitalsForm();
+
+  await pressButton("Place of death");
+  await pressButton("Keep selected");
+  await screen.findByDisplayValue("Mercy Hospice");
+  await typeText("Place of death", "Mercy Hospice, Room 4");
+  await submitRecordForm();
+  await waitUntilSynced();
+
+  await waitForServerVitals({ placeOfDeath: "Mercy Hospice, Room 4" });
+});
+
+test("the other fields stay editable while a conflict is open", async () => {
+  await causeConflict();
+  await pressButton("Close");
+
+  await saveVitals({ "Cause of death": "Heart failure" });
+
+  await waitForServerVitals({ causeOfDeath: "Heart failure" });
+});
+
+test("a field with a rejected edit opens that edit instead of taking input", async () => {
+  await phone.goOffline();
+  await saveVitals({ "Date of birth": "June 1, 2001" });
+  const { dod } = await readServerRecord(caseId, "vitals");
+  await editAsCoworker({ dod: "2000-01-01" }, { dod });
+  await phone.goOnline();
+  await screen.findByText("A change was not accepted");
+  await openVitalsForm();
+
+  await pressButton("Date of birth");
+
+  expect(await screen.findByRole("button", { name: "Correct and send" })).toBeOnTheScreen();
+});
+
+test("the case menu asks for the choice before it changes a field in conflict", async () => {
+  await phone.goOffline();
+  await chooseCaseAction(/^Change case type/);
+  await pressButton("Pre-need", "radio");
+  await team.staff.apply({
+    mutationType: "updateCase",
+    caseId,
+    changedFields: { caseType: "cremation" },
+    baseValues: { caseType: "burial" },
+  });
+  await phone.goOnline();
+  await screen.findByText(SHEET_TITLE);
+  await pressButton("Close");
+
+  await chooseCaseAction(/^Change case type/);
 
   expect(await screen.findByText(SHEET_TITLE)).toBeOnTheScreen();
 });

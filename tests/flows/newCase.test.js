@@ -39,7 +39,7 @@ test("a case created offline waits as a draft, then syncs and becomes active", a
     "Date of death": "January 8, 2025",
   });
   await saveAndReturnToList();
-  await screen.findByRole("button", { name: /^Ruth Takahashi, Draft, Waiting to sync/ });
+  await screen.findByRole("button", { name: /^Ruth Takahashi, Waiting to sync, .*Draft$/ });
   await phone.goOnline();
 
   expect(await findSyncedRow("Ruth Takahashi", "Active")).toBeOnTheScreen();

@@ -8,6 +8,8 @@ import { formatPersonName } from "../../../domain/personName";
 import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOrganisation } from "../../hooks/useOrganisation";
+import { useCaseSyncState } from "../../hooks/useQueuedChanges";
+import { formatCaseCaption } from "../cases/caseLabels";
 import { usePin } from "../cases/usePin";
 import CaseStatusPill from "../cases/CaseStatusPill";
 import ActionButton from "../common/ActionButton";
@@ -20,14 +22,12 @@ import CaseMenu from "./CaseMenu";
 // A longer name is set smaller, so that the last name is not cut off.
 const MAX_LARGE_NAME_LENGTH = 28;
 
-const describeCase = ({ caseNumber, dob, dod, caseType }, organisation) =>
-  [
-    caseNumber ?? "Waiting to sync",
-    formatLifeYears(dob, dod),
-    caseRecord.formatValue("caseType", caseType, { organisation }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+const describeCase = (caseSummary, organisation) =>
+  formatCaseCaption(
+    caseSummary,
+    formatLifeYears(caseSummary.dob, caseSummary.dod),
+    caseRecord.formatValue("caseType", caseSummary.caseType, { organisation }),
+  );
 
 const CaseShortcuts = ({ caseSummary }) => {
   const openCase = useOpenCase();
@@ -58,6 +58,7 @@ const CaseHeader = ({ caseSummary }) => {
   const navigation = useNavigation();
   const organisation = useOrganisation();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const syncState = useCaseSyncState(caseSummary);
   const name = formatPersonName(caseSummary);
 
   // The menu stays mounted, because the keyboard may belong to the search field of its sheet.
@@ -69,8 +70,9 @@ const CaseHeader = ({ caseSummary }) => {
   );
 
   // One line while the keyboard is up, so that a note or a reply has room on a small phone.
-  if (isKeyboardVisible)
+  if (isKeyboardVisible) {
     return <HeaderBar title={name} onBack={navigation.goBack} actions={actions} />;
+  }
 
   return (
     <HeaderBar onBack={navigation.goBack} actions={actions}>
@@ -84,7 +86,7 @@ const CaseHeader = ({ caseSummary }) => {
         {name}
       </AppText>
       <View style={styles.details}>
-        <CaseStatusPill status={caseSummary.status} syncState={caseSummary.syncState} />
+        <CaseStatusPill status={caseSummary.status} syncState={syncState} />
         <AppText
           variant="caption"
           color="onHeaderSecondary"

@@ -4,12 +4,14 @@ import { useState } from "react";
 import { caseRecord } from "../../../domain/caseRecord";
 import { isCaseClosed, listNextStatuses } from "../../../domain/caseStatus";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useBlockedChanges, useBlockedEdits } from "../../hooks/useQueuedChanges";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import { useSaveAction } from "../../hooks/useSaveAction";
 import { updateCaseField } from "../../services/cases";
 import ActionSheet from "../common/ActionSheet";
 import IconAction from "../common/IconAction";
 import OptionSheet from "../common/OptionSheet";
+import ChangeSheet from "../sync/ChangeSheet";
 import CloseCaseSheet from "./CloseCaseSheet";
 
 const STATUS_ACTIONS = {
@@ -27,6 +29,9 @@ const CaseMenu = ({ caseSummary }) => {
   const runSave = useSaveAction();
   // "menu", "close", a key of CHOICE_LABELS, or null.
   const [openSheet, setOpenSheet] = useState(null);
+  const [blockedId, setBlockedId] = useState(null);
+  const blockedEntries = useBlockedChanges();
+  const findBlockedEdit = useBlockedEdits(caseRecord, caseSummary.path);
   const closeSheet = () => setOpenSheet(null);
   const openRoute = (name) => navigation.navigate(name, { caseId: caseSummary.id });
 
@@ -36,18 +41,28 @@ const CaseMenu = ({ caseSummary }) => {
     runSave((session) => updateCaseField(session, caseSummary, field, value));
   };
 
+  // A rejected or conflicting edit to the field is resolved before another begins.
+  const startEdit = (field, edit) => {
+    const entry = findBlockedEdit(field);
+    if (entry) setBlockedId(entry.mutation.id);
+    else edit();
+  };
+
+  const changeStatus = (status) =>
+    status === "closed" ? setOpenSheet("close") : saveField("status", status);
+
   const editActions = [
     { icon: "at", label: "Tag a coworker", onPress: () => openRoute("TagCoworker") },
     ...Object.entries(CHOICE_LABELS).map(([name, label]) => ({
       icon: caseRecord.getField(name).icon,
       label,
       description: caseRecord.formatValue(name, caseSummary[name], context) ?? "Not assigned",
-      onPress: () => setOpenSheet(name),
+      onPress: () => startEdit(name, () => setOpenSheet(name)),
     })),
   ];
   const statusActions = listNextStatuses(caseSummary.status, role).map((status) => ({
     ...STATUS_ACTIONS[status],
-    onPress: () => (status === "closed" ? setOpenSheet("close") : saveField("status", status)),
+    onPress: () => startEdit("status", () => changeStatus(status)),
   }));
   const actions = [
     ...(isCaseClosed(caseSummary) ? [] : editActions),
@@ -86,6 +101,11 @@ const CaseMenu = ({ caseSummary }) => {
           onConfirm={() => saveField("status", "closed")}
         />
       )}
+      <ChangeSheet
+        entries={blockedEntries}
+        mutationId={blockedId}
+        onClose={() => setBlockedId(null)}
+      />
     </>
   );
 };

@@ -1,4 +1,5 @@
 import { EDITABLE_RECORDS } from "../../../domain/editableRecords";
+import { getCaseRecordPath } from "../../../domain/paths";
 import { useCaseSuggestions } from "../../hooks/useCaseSuggestions";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import { useRecordContext } from "../../hooks/useRecordContext";
@@ -16,6 +17,8 @@ const CaseRecordForm = ({ caseId, collection, values, focusField, onSaved }) => 
   const form = useRecordForm({
     record: EDITABLE_RECORDS[collection].record,
     values,
+    // `values` is null until the server accepts the first save.
+    path: getCaseRecordPath(caseId, collection),
     draftKey: `${collection}/${caseId}`,
     context: useRecordContext(),
     onSave: async (change) => {

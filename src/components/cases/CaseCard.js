@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
 
 import { getCareAlerts } from "../../../domain/intake";
 import { getTaskProgress } from "../../../domain/task";
@@ -10,30 +9,32 @@ import GroupedRow from "../common/GroupedRow";
 import Icon from "../common/Icon";
 import Pill from "../common/Pill";
 import ProgressMeter from "../common/ProgressMeter";
+import RowDivider from "../common/RowDivider";
 import { formatTaskProgress, getCaseFacts } from "./caseFacts";
 import CaseIdentity from "./CaseIdentity";
-import { getCaseLabel } from "./caseLabels";
+import { useCaseIdentity } from "./useCaseIdentity";
 
 const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
-  const { colors } = useTheme();
   const facts = getCaseFacts(caseRow, useOrganisation());
   const alerts = getCareAlerts(caseRow);
   const progress = getTaskProgress(caseRow);
   const progressText = formatTaskProgress(progress);
-  const label = getCaseLabel(
-    caseRow,
-    detail,
-    ...alerts.map(({ title }) => title),
+  const { identityProps, label: identityLabel } = useCaseIdentity({ caseRow, detail });
+  const label = [
+    identityLabel,
     ...facts.map(({ text }) => text),
+    ...alerts.map(({ title }) => title),
     progressText,
-  );
+  ]
+    .filter(Boolean)
+    .join(", ");
 
   return (
     <View style={!isLast && styles.spaced}>
       <GroupedRow {...rowProps} isFirst isLast label={label}>
         <View style={styles.content}>
-          <CaseIdentity caseRow={caseRow} detail={detail} />
-          <View style={[styles.divider, { backgroundColor: colors.divider }]} />
+          <CaseIdentity {...identityProps} />
+          <RowDivider style={styles.divider} />
           {facts.map(({ icon, text }) => (
             <View key={icon} style={styles.line}>
               <Icon name={icon} size={18} />
@@ -71,7 +72,7 @@ const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
 const styles = StyleSheet.create({
   spaced: { paddingBottom: spacing.md },
   content: { flex: 1, gap: 10 },
-  divider: { height: 1 },
+  divider: { marginHorizontal: 0 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
   alerts: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

@@ -2,14 +2,15 @@ import { useOrganisation } from "../../hooks/useOrganisation";
 import ListRow from "../common/ListRow";
 import { formatCaseDates } from "./caseFacts";
 import CaseIdentity from "./CaseIdentity";
-import { getCaseLabel } from "./caseLabels";
+import { useCaseIdentity } from "./useCaseIdentity";
 
 /** A case inside a sheet. Its dates tell two people of the same name apart. */
 const CaseChoiceRow = ({ caseRow, onPress }) => {
   const dates = formatCaseDates(caseRow, useOrganisation().caseTypes);
+  const { identityProps, label } = useCaseIdentity({ caseRow, fact: dates });
   return (
-    <ListRow label={getCaseLabel(caseRow, dates)} onPress={onPress}>
-      <CaseIdentity caseRow={caseRow} fact={dates} />
+    <ListRow label={label} onPress={onPress}>
+      <CaseIdentity {...identityProps} />
     </ListRow>
   );
 };

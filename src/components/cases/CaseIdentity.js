@@ -5,7 +5,7 @@ import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
 import CountBadge from "../common/CountBadge";
-import { formatCaseCaption, formatUnreadNotes } from "./caseLabels";
+import { ATTENTION_LABEL, formatCaseCaption, formatUnreadNotes } from "./caseLabels";
 import CaseStatusPill from "./CaseStatusPill";
 import { useIsNarrow } from "./useIsNarrow";
 
@@ -29,16 +29,17 @@ const CaseIdentity = ({ caseRow, detail, fact }) => {
           </AppText>
           <CountBadge count={unreadNoteCount} label={formatUnreadNotes(unreadNoteCount)} />
         </View>
-        <AppText
-          variant="caption"
-          color={syncState === "failed" ? "error" : "textSecondary"}
-          numberOfLines={2}
-        >
+        <AppText variant="caption" color="textSecondary">
           {formatCaseCaption(caseRow, detail)}
         </AppText>
         {Boolean(fact) && (
           <AppText variant="caption" weight="medium">
             {fact}
+          </AppText>
+        )}
+        {syncState === "failed" && (
+          <AppText variant="caption" weight="semibold" color="error">
+            {ATTENTION_LABEL}
           </AppText>
         )}
         {!hasSidePill && <View style={styles.lowerPill}>{pill}</View>}

@@ -13,7 +13,7 @@ const SYNC_STYLES = {
   failed: { icon: "cloud-alert-outline", tone: "error" },
 };
 
-/** With `syncState` ("waiting" or "failed") a cloud takes the place of the status icon. */
+/** With `syncState` ("waiting" or "failed") a cloud replaces the status icon. */
 const CaseStatusPill = ({ status, syncState, style }) => (
   <Pill
     label={CASE_STATUS_LABELS[status]}

@@ -2,26 +2,33 @@ import { CASE_STATUS_LABELS } from "../../../domain/caseStatus";
 import { formatPersonName } from "../../../domain/personName";
 import { formatQuantity } from "../../../domain/quantity";
 
+export const ATTENTION_LABEL = "Needs attention";
+
 const SYNC_LABELS = { waiting: "Waiting to sync", failed: "Not synced" };
 
 const joinLabels = (labels, separator) => labels.filter(Boolean).join(separator);
 
 export const formatUnreadNotes = (count) => formatQuantity(count, "unread note");
 
-/** Returns "2027-0014 · Dana Whitlock". The sync state stands in for a number not yet assigned. */
-export const formatCaseCaption = ({ caseNumber, syncState }, detail) =>
-  joinLabels([caseNumber ?? SYNC_LABELS[syncState], detail], " · ");
+/** Returns "2027-0014 · Dana Whitlock". The sync state replaces a number not yet assigned. */
+export const formatCaseCaption = ({ caseNumber, syncState }, ...details) =>
+  joinLabels([caseNumber ?? SYNC_LABELS[syncState], ...details], " · ");
 
-/** The accessible name of a case's row or card. It starts with the decedent's name. */
-export const getCaseLabel = (caseRow, ...details) =>
-  joinLabels(
+/** The accessible name of a `CaseIdentity` with these props: its texts, in their visible order. */
+export const getCaseLabel = ({ caseRow, detail, fact }) => {
+  const { caseNumber, status, syncState, unreadNoteCount } = caseRow;
+  return joinLabels(
     [
       formatPersonName(caseRow),
-      CASE_STATUS_LABELS[caseRow.status],
-      caseRow.caseNumber,
-      SYNC_LABELS[caseRow.syncState],
-      caseRow.unreadNoteCount > 0 && formatUnreadNotes(caseRow.unreadNoteCount),
-      ...details,
+      unreadNoteCount > 0 && formatUnreadNotes(unreadNoteCount),
+      caseNumber ?? SYNC_LABELS[syncState],
+      detail,
+      fact,
+      syncState === "failed" && ATTENTION_LABEL,
+      CASE_STATUS_LABELS[status],
+      // A numbered case shows this as the icon of its status.
+      caseNumber && syncState === "waiting" && SYNC_LABELS.waiting,
     ],
     ", ",
   );
+};

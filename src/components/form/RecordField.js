@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { useRecordField } from "../../hooks/useRecordField";
 import AddressInput from "./inputs/AddressInput";
+import BlockedInput from "./inputs/BlockedInput";
 import ChoiceInput from "./inputs/ChoiceInput";
 import DateInput from "./inputs/DateInput";
 import DateTimeInput from "./inputs/DateTimeInput";
@@ -40,10 +41,17 @@ const RecordField = ({ form, field, nextField, people, addresses, renderInput })
   const { viewRef, ...fieldProps } = useRecordField(form, field);
   const returnKeyProps = getReturnKeyProps(form, nextField);
   const inputProps = { ...fieldProps, form, field, people, addresses, returnKeyProps };
+  // Input that began before the refusal is based on the author's own value, and stays editable.
+  const blockedEntry = !fieldProps.isEdited && form.findBlockedEdit(field.name);
+
+  const renderContent = () => {
+    if (blockedEntry) return <BlockedInput label={field.label} entry={blockedEntry} />;
+    return renderInput ? renderInput(inputProps) : <DeclaredInput {...inputProps} />;
+  };
 
   return (
     <View ref={viewRef} collapsable={false}>
-      {renderInput ? renderInput(inputProps) : <DeclaredInput {...inputProps} />}
+      {renderContent()}
     </View>
   );
 };

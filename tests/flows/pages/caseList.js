@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton, typeText } from "../../support/app";
 
-const CASE_LABEL_PATTERN = /^([^,]+), (Draft|Active|Pending|Closed)\b/;
+const CASE_LABEL_PATTERN = /^([^,]+), (.+, )?(Draft|Active|Pending|Closed)\b/;
 
 const startsWithName = (name) => new RegExp(`^${name},`);
 
