@@ -25,13 +25,17 @@ export const createOutbox = async ({ adapters, firebaseConfig, deviceDatabase, r
   const entries = new Map(Object.entries((await readValue(deviceDatabase, ENTRIES_KEY)) ?? {}));
   const sendersByUserId = new Map();
 
-  const saveEntries = async () => {
-    await writeValue(deviceDatabase, ENTRIES_KEY, Object.fromEntries(entries));
+  const publishCounts = () => {
     const values = [...entries.values()];
     state.update({
       sendingCount: sumUnsentCounts(values.filter(({ hasToken }) => hasToken)),
       heldCount: sumUnsentCounts(values.filter(({ hasToken }) => !hasToken)),
     });
+  };
+
+  const saveEntries = async () => {
+    await writeValue(deviceDatabase, ENTRIES_KEY, Object.fromEntries(entries));
+    publishCounts();
   };
 
   const stopSending = async (userId) => {
@@ -88,7 +92,7 @@ export const createOutbox = async ({ adapters, firebaseConfig, deviceDatabase, r
     },
 
     sendAll: async () => {
-      await saveEntries();
+      publishCounts();
       for (const [userId, { hasToken }] of [...entries]) {
         if (sendersByUserId.has(userId)) sendersByUserId.get(userId).session.sync.resume();
         else if (hasToken) await startSending(userId);

@@ -3,14 +3,9 @@ import {
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from "firebase/auth";
-import { doc, getDoc } from "firebase/firestore/lite";
 
-import { decodeSnapshot } from "../../../domain/firestoreCodec.js";
-import { getUserPath } from "../../../domain/paths.js";
+import { fetchUser } from "../../sync/fetchUser.js";
 import { createFirebaseClient } from "../../sync/firebaseClient.js";
-import { withTimeout } from "../../sync/withTimeout.js";
-
-const FETCH_TIMEOUT_MS = 15_000;
 
 // The token stays in memory until every factor has passed, so a kill cannot skip the code.
 const createTemporaryClient = ({ adapters, firebaseConfig }) =>
@@ -19,12 +14,6 @@ const createTemporaryClient = ({ adapters, firebaseConfig }) =>
     name: adapters.random.createId(),
     persistence: inMemoryPersistence,
   });
-
-/** Resolves with the signed-in user's document from the server, or null when there is none. */
-export const fetchUser = async ({ auth, restFirestore }) => {
-  const reference = doc(restFirestore, getUserPath(auth.currentUser.uid));
-  return decodeSnapshot(await withTimeout(getDoc(reference), FETCH_TIMEOUT_MS));
-};
 
 /** Resolves with `{ firebase, user }`. The caller closes `firebase`. */
 export const verifyPassword = async (environment, { email, password }) => {

@@ -2,8 +2,8 @@ import { Mutex } from "async-mutex";
 import { onAuthStateChanged, reload } from "firebase/auth";
 
 import { isTokenCurrent } from "../../../domain/twoFactor.js";
+import { fetchUser } from "../../sync/fetchUser.js";
 import { createTaskScope } from "../../sync/taskScope.js";
-import { fetchUser } from "./signIn.js";
 
 // A refused request is only a reason to look: a failed token refresh causes the same refusal.
 const REFUSAL_CODES = ["functions/unauthenticated", "permission-denied"];
