@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { launchSignedIn, pressButton } from "../support/app";
+import { getAdmin } from "../support/backend";
 import { createTeam, listServerDocuments } from "../support/mutations";
 import {
   fillFields,
@@ -27,7 +28,9 @@ const saveAndReturnToList = async () => {
 };
 
 const findSyncedRow = (name, status) =>
-  screen.findByRole("button", { name: new RegExp(`^${name}, ${status}, \\d{4}-\\d{4}, Dana`) });
+  screen.findByRole("button", {
+    name: new RegExp(`^${name}, \\d{4}-\\d{4}, Dana Whitlock, ${status}`),
+  });
 
 test("a case created offline waits as a draft, then syncs and becomes active", async () => {
   const { phone } = await launchEmpty();
@@ -107,5 +110,39 @@ describe("when a pre-need case has the same name", () => {
     await pressButton("Back");
 
     expect(await findSyncedRow("Margaret Oneill", "Draft")).toBeOnTheScreen();
+  });
+});
+
+describe("a new case that the server refuses", () => {
+  beforeEach(async () => {
+    const { phone, orgId } = await launchEmpty();
+    await phone.goOffline();
+    await fillNewCaseForm("Burial", { "Last name": "Takahashi" });
+    await submitCaseForm();
+    await waitForCaseDetail();
+    const caseTypes = [{ id: "cremation", name: "Cremation", isPreNeed: false }];
+    await getAdmin().firestore.doc(`organisations/${orgId}`).update({ caseTypes });
+    await phone.goOnline();
+    await screen.findByText("A change was not accepted");
+  });
+
+  test("is not shown as waiting to sync", async () => {
+    expect(await screen.findByText(/^Not synced/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Waiting to sync/)).toBeNull();
+  });
+
+  test("opens from its toast", async () => {
+    await pressButton("Review");
+
+    expect(await screen.findByRole("button", { name: "Discard" })).toBeOnTheScreen();
+  });
+
+  test("closes when it is discarded", async () => {
+    await pressButton("Review New case");
+
+    await pressButton("Discard");
+    await pressButton("Discard change");
+
+    expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
   });
 });

@@ -8,12 +8,14 @@ import AppText from "../common/AppText";
 import Card from "../common/Card";
 import IconAction from "../common/IconAction";
 import { showToast } from "../common/showToast";
+import { useCopyText } from "../links/useCopyText";
 
 const groupCharacters = (secret) => secret.match(/.{1,4}/g).join(" ");
 
 const SecretCard = ({ secret, uri }) => {
   const { colors } = useTheme();
-  const { clipboard, links } = useAdapters();
+  const { links } = useAdapters();
+  const copyText = useCopyText("Key");
 
   const openAuthenticator = () =>
     links.openUrl(uri).catch(() =>
@@ -22,12 +24,6 @@ const SecretCard = ({ secret, uri }) => {
         title: "No authenticator app was found",
         message: "Install one, or type the key into one on another phone.",
       }),
-    );
-
-  const copySecret = () =>
-    clipboard.copyText(secret).then(
-      () => showToast({ tone: "success", title: "Key copied" }),
-      () => showToast({ tone: "error", title: "The key could not be copied" }),
     );
 
   return (
@@ -45,7 +41,12 @@ const SecretCard = ({ secret, uri }) => {
         <AppText selectable variant="rowTitle" style={styles.secret}>
           {groupCharacters(secret)}
         </AppText>
-        <IconAction icon="content-copy" label="Copy key" color="primary" onPress={copySecret} />
+        <IconAction
+          icon="content-copy"
+          label="Copy key"
+          color="primary"
+          onPress={() => copyText(secret)}
+        />
       </View>
     </Card>
   );

@@ -11,8 +11,9 @@ import ConflictChoice from "./ConflictChoice";
 const describeConflict = ({ mutation, result }, subject, members) => {
   const [editorId, ...otherEditorIds] = new Set(result.conflicts.map(({ editedBy }) => editedBy));
   const subjectSuffix = subject ? ` for ${subject}` : "";
-  if (otherEditorIds.length > 0)
+  if (otherEditorIds.length > 0) {
     return `Others also changed this${subjectSuffix}. Choose what to keep.`;
+  }
   if (editorId === mutation.authorId) {
     return `You also changed this${subjectSuffix} somewhere else. Choose the one to keep.`;
   }

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { useChangeSubject } from "../../hooks/useChangeContext";
+import { joinDetails } from "../../../domain/joinDetails";
+import { describeMutation } from "../../../domain/mutations/describeMutation";
+import { getHandler } from "../../../domain/mutations/registry";
+import { useChangeContext, useChangeSubject } from "../../hooks/useChangeContext";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";
 import AppText from "../common/AppText";
 import GroupedRow from "../common/GroupedRow";
@@ -18,11 +21,20 @@ const getAppearance = ({ state, result, isHeld }) => {
     : { icon: "cloud-upload-outline", color: "textSecondary", note: null };
 };
 
+// Tells two edits of one record apart.
+const formatEditedFields = (mutation, context) =>
+  getHandler(mutation).isCreation
+    ? ""
+    : describeMutation(mutation, context)
+        .flatMap(({ label }) => label ?? [])
+        .join(", ");
+
 const QueuedChangeRow = ({ entry, isFirst, isLast, onPress }) => {
   const { mutation } = entry;
   const formatTime = useTimeFormatter();
   const subject = useChangeSubject(mutation);
   const { icon, color, note } = getAppearance(entry);
+  const fieldLabels = formatEditedFields(mutation, useChangeContext(mutation));
   const time = formatTime(mutation.createdAt + mutation.clockOffsetMs);
 
   return (
@@ -30,8 +42,13 @@ const QueuedChangeRow = ({ entry, isFirst, isLast, onPress }) => {
       <Icon name={icon} color={color} />
       <View style={styles.text}>
         <AppText variant="rowTitle">{entry.title}</AppText>
+        {Boolean(fieldLabels) && (
+          <AppText variant="caption" weight="medium" numberOfLines={2}>
+            {fieldLabels}
+          </AppText>
+        )}
         <AppText variant="caption" color="textSecondary">
-          {[subject, time].filter(Boolean).join(" · ")}
+          {joinDetails([subject, time])}
         </AppText>
         {note && (
           <AppText variant="caption" weight="medium" color={color}>
@@ -39,13 +56,7 @@ const QueuedChangeRow = ({ entry, isFirst, isLast, onPress }) => {
           </AppText>
         )}
       </View>
-      {entry.state === "waiting" ? (
-        <Icon name="chevron-right" size={20} />
-      ) : (
-        <AppText variant="label" weight="semibold" color="primary">
-          Review
-        </AppText>
-      )}
+      <Icon name="chevron-right" size={20} />
     </GroupedRow>
   );
 };

@@ -12,10 +12,12 @@ const SyncIndicator = () => {
   const { icon, title, blockedCount } = useSyncSummary();
   const isBlocked = blockedCount > 0;
   return (
-    <View style={[styles.frame, isBlocked && { backgroundColor: colors.errorContainer }]}>
+    <View>
+      {isBlocked && <View style={[styles.highlight, { backgroundColor: colors.errorContainer }]} />}
       <IconAction
         variant="header"
         icon={icon}
+        iconSize={isBlocked ? 20 : 24}
         color={isBlocked ? "error" : undefined}
         label={`Sync: ${title}`}
         onPress={() => navigation.navigate("Sync")}
@@ -24,6 +26,8 @@ const SyncIndicator = () => {
   );
 };
 
-const styles = StyleSheet.create({ frame: { borderRadius: radius.full } });
+const styles = StyleSheet.create({
+  highlight: { position: "absolute", inset: 5, borderRadius: radius.full },
+});
 
 export default SyncIndicator;

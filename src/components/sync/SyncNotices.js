@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useBlockedChanges } from "../../hooks/useQueuedChanges";
@@ -8,18 +7,18 @@ import ChangeSheet from "./ChangeSheet";
 
 /** Tells the user about a conflict or a failure as it arrives, on whichever screen they are. */
 const SyncNotices = () => {
-  const navigation = useNavigation();
   const entries = useBlockedChanges();
-  const [unseenConflictIds, setUnseenConflictIds] = useState([]);
+  // The mutations whose sheets open, one after another.
+  const [pendingIds, setPendingIds] = useState([]);
 
-  useSyncEvent("conflict", ({ id }) => setUnseenConflictIds((ids) => [...ids, id]));
+  useSyncEvent("conflict", ({ id }) => setPendingIds((ids) => [...ids, id]));
 
-  useSyncEvent("rejected", () =>
+  useSyncEvent("rejected", ({ id }) =>
     showToast({
       tone: "error",
       title: "Change not accepted",
       message: "It is still on this phone.",
-      action: { label: "Review", onPress: () => navigation.navigate("Sync") },
+      action: { label: "Review", onPress: () => setPendingIds((ids) => [id, ...ids]) },
     }),
   );
 
@@ -31,14 +30,12 @@ const SyncNotices = () => {
     }),
   );
 
-  const conflictId = unseenConflictIds.find((id) =>
-    entries.some(({ mutation }) => mutation.id === id),
-  );
+  const openId = pendingIds.find((id) => entries.some(({ mutation }) => mutation.id === id));
   return (
     <ChangeSheet
       entries={entries}
-      mutationId={conflictId}
-      onClose={() => setUnseenConflictIds((ids) => ids.filter((id) => id !== conflictId))}
+      mutationId={openId}
+      onClose={() => setPendingIds((ids) => ids.filter((id) => id !== openId))}
     />
   );
 };

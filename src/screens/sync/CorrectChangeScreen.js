@@ -1,10 +1,9 @@
 import { getHandler } from "../../../domain/mutations/registry";
 import NoticeStrip from "../../components/caseDetail/NoticeStrip";
-import HeaderBar from "../../components/common/HeaderBar";
 import RecordFields from "../../components/form/RecordFields";
 import RecordFormPage from "../../components/form/RecordFormPage";
 import { useCloseScreen } from "../../components/form/useCloseScreen";
-import ConnectionStrip from "../../components/sync/ConnectionStrip";
+import CaseScreenHeader from "../../components/overview/CaseScreenHeader";
 import { useChangeContext } from "../../hooks/useChangeContext";
 import { useDocument } from "../../hooks/useDocuments";
 import { useBlockedChanges } from "../../hooks/useQueuedChanges";
@@ -46,8 +45,11 @@ const CorrectChangeScreen = ({ navigation, route }) => {
 
   return (
     <>
-      <HeaderBar title="Correct change" onClose={navigation.goBack} />
-      <ConnectionStrip />
+      <CaseScreenHeader
+        caseId={entry?.mutation.caseId}
+        title="Correct change"
+        onClose={navigation.goBack}
+      />
       {entry && <CorrectionForm entry={entry} onSaved={closeScreen} />}
     </>
   );

@@ -5,6 +5,11 @@ import ActionButton from "../../components/common/ActionButton";
 import EmptyState from "../../components/common/EmptyState";
 import HeaderBar from "../../components/common/HeaderBar";
 import ScrollPage from "../../components/common/ScrollPage";
+import {
+  getSectionItemKey,
+  getSectionItemType,
+  toSectionItems,
+} from "../../components/common/sectionItems";
 import SectionLabel from "../../components/common/SectionLabel";
 import SkeletonRows from "../../components/common/SkeletonRows";
 import StickyFooter from "../../components/common/StickyFooter";
@@ -12,52 +17,44 @@ import useListContentStyle from "../../components/common/useListContentStyle";
 import ChangeSheet from "../../components/sync/ChangeSheet";
 import ConnectionStrip from "../../components/sync/ConnectionStrip";
 import QueuedChangeRow from "../../components/sync/QueuedChangeRow";
+import { useIsOnline } from "../../hooks/useConnection";
 import { useQueuedChanges } from "../../hooks/useQueuedChanges";
 import { useSession } from "../../hooks/useSession";
 import { useSyncSummary } from "../../hooks/useSyncSummary";
 
-const toSectionItems = (label, entries) =>
-  entries.length === 0
-    ? []
-    : [
-        { key: label, label },
-        ...entries.map((entry, index) => ({
-          key: entry.mutation.id,
-          entry,
-          isFirst: index === 0,
-          isLast: index === entries.length - 1,
-        })),
-      ];
+const toEntryItems = (title, entries) =>
+  toSectionItems(title, entries, ({ mutation }) => mutation.id);
 
 const isWaiting = ({ state }) => state === "waiting";
 
 const ChangeList = ({ entries }) => {
   const { sync } = useSession();
+  const isOnline = useIsOnline();
   const contentStyle = useListContentStyle();
   const [selectedId, setSelectedId] = useState(null);
   const blockedEntries = entries.filter((entry) => !isWaiting(entry));
   const items = [
-    ...toSectionItems("Needs your attention", blockedEntries),
-    ...toSectionItems("Waiting to send", entries.filter(isWaiting)),
+    ...toEntryItems("Needs your attention", blockedEntries),
+    ...toEntryItems("Waiting to send", entries.filter(isWaiting)),
   ];
 
-  const renderItem = ({ item: { key, label, ...rowProps } }) =>
-    label ? (
-      <SectionLabel isInList>{label}</SectionLabel>
+  const renderItem = ({ item: { key, title, row, ...position } }) =>
+    title ? (
+      <SectionLabel isInList>{title}</SectionLabel>
     ) : (
-      <QueuedChangeRow {...rowProps} onPress={() => setSelectedId(key)} />
+      <QueuedChangeRow entry={row} {...position} onPress={() => setSelectedId(key)} />
     );
 
   return (
     <>
       <FlashList
         data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ label }) => (label ? "label" : "entry")}
+        keyExtractor={getSectionItemKey}
+        getItemType={getSectionItemType}
         renderItem={renderItem}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
       />
-      {entries.some((entry) => isWaiting(entry) && !entry.isHeld) && (
+      {isOnline && entries.some((entry) => isWaiting(entry) && !entry.isHeld) && (
         <StickyFooter>
           <ActionButton icon="cloud-upload-outline" label="Send all now" onPress={sync.resume} />
         </StickyFooter>
@@ -74,7 +71,7 @@ const EmptyQueue = () => {
       icon={icon}
       tone={tone}
       title={title}
-      message="Nothing is waiting to be sent. Whatever you enter without a connection is kept on this phone, and listed here until the office has it."
+      message="Nothing is waiting to be sent. What you enter offline is listed here until the office has it."
     />
   );
 };
