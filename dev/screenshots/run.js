@@ -40,6 +40,14 @@ function parseVariantNames(list) {
   return names;
 }
 
+/** Delays the page's requests to `url` until the returned function is called. */
+async function holdRequests(page, url) {
+  let releaseRequests;
+  const released = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()));
+  return releaseRequests;
+}
+
 /** Resolves with the number of distinct problems, each of which it has printed. */
 async function runScenario(browser, fileName, variantNames) {
   const { default: scenario } = await import(path.join(SCENARIO_DIRECTORY, fileName));
@@ -61,6 +69,7 @@ async function runScenario(browser, fileName, variantNames) {
         hasBeenOffline ||= isOffline;
         return setOffline(isOffline);
       },
+      holdRequests: (url) => holdRequests(page, url),
       expectError: (pattern) => expectedErrors.push(pattern),
       admin: connectAdmin(getTestPorts()),
       capture: (name) => capturePage(page, name, { variantNames, onProblem }),

@@ -19,7 +19,9 @@ function scaleTextElements(fontScale) {
     return { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
   };
 
-  const elements = [...document.querySelectorAll("#root :is([dir=auto], input, textarea)")];
+  const elements = [
+    ...document.querySelectorAll("#root :is([dir=auto], [dir=auto] span, input, textarea)"),
+  ];
   const styles = elements.map(getScaledStyle);
   // An animation overrides the style without changing what React manages.
   globalThis.textScaleAnimations = elements.map((element, index) =>

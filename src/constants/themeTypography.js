@@ -23,3 +23,5 @@ export const inputTypography = { fontFamily: fontFamilies.regular, fontSize: 16 
 export const MAX_FONT_SCALE = 2;
 // Bars, badges and avatars have no room to grow as far as content does.
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+// Titles start large, and grow less than body text, as in both platforms' own type scales.
+export const MAX_TITLE_FONT_SCALE = 1.6;

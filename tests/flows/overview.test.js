@@ -35,6 +35,8 @@ const launchWithRecord = async (collection, values) => {
   return { caseId, phone: await launchOnOverview(team.director) };
 };
 
+const showAllMissingItems = () => pressButton(/^\d+ more$/);
+
 const waitForServerRecord = (caseId, collection, expected) =>
   waitFor(async () => expect(await readServerRecord(caseId, collection)).toMatchObject(expected));
 
@@ -98,6 +100,7 @@ test("a missing certificate item opens its form, and Unknown counts as answered"
   await launchWithRecord("vitals", { sex: "Female" });
   await screen.findByLabelText("Certificate 3 of 20");
 
+  await showAllMissingItems();
   await pressButton("Add Father’s name");
   await typeText("Father’s name", "Unknown");
   await submitRecordForm();
@@ -114,6 +117,7 @@ test("the informant and their address are reused without typing", async () => {
   );
   await launchOnOverview(team.director);
 
+  await showAllMissingItems();
   await pressButton("Add Informant’s name");
   await pressButton("Choose Informant’s name from the family");
   await pressButton(/^Claire O’Neill/, "radio");
@@ -146,6 +150,7 @@ test("a pre-need case is not asked for a date of death", async () => {
 
   await launchOnOverview(team.director);
 
+  await showAllMissingItems();
   await screen.findByRole("button", { name: "Add Date of birth" });
   expect(screen.queryByRole("button", { name: "Add Date of death" })).toBeNull();
 });

@@ -3,6 +3,7 @@ import { TEST_LOGINS } from "../../testLogins.js";
 import { generateTotpCode } from "../../totpCode.js";
 
 const LOCK_DELAY_MS = 6 * 60_000;
+const LONG_NAME = "Theodore Maximilian Nakamura-Featherstonehaugh";
 
 export default async ({ page, capture, setOffline, admin }) => {
   const pressButton = (name) => page.getByRole("button", { name }).last().click();
@@ -32,6 +33,9 @@ export default async ({ page, capture, setOffline, admin }) => {
     );
 
   await captureWhen("Forgot password?", "sign-in");
+  await pressButton(/^Sign in$/);
+  await page.getByRole("alert").first().waitFor();
+  await capture("sign-in-blank");
   await submitPassword({ ...TEST_LOGINS.dana, password: "mistyped" });
   await captureWhen("incorrect", "sign-in-error");
   await pressButton("Forgot password?");
@@ -48,11 +52,23 @@ export default async ({ page, capture, setOffline, admin }) => {
   await pressDigits("2580");
   await capture("passcode-set-up");
   await pressButton("Continue");
+  await pressDigits("258");
+  await capture("passcode-confirm");
+  await pressDigits("1");
+  await captureWhen("did not match", "passcode-mismatch");
+  await pressDigits("2580");
+  await pressButton("Continue");
   await pressDigits("2580");
 
   await page.getByRole("tab", { name: "Settings" }).click();
   await page.getByLabel("Face recognition").click();
   await captureWhen("Switch organisation", "settings");
+  await pressButton(/Switch organisation/);
+  await captureWhen("Canada", "settings-organisations");
+  await pressButton(/^Close$/);
+  await pressButton(/App passcode/);
+  await captureWhen("Turn off passcode", "settings-passcode");
+  await pressButton(/^Close$/);
   await pressButton(/Two-factor sign-in/);
   await captureWhen("Open authenticator", "two-factor-enrolment");
   await pressButton(/^Back$/);
@@ -100,6 +116,7 @@ export default async ({ page, capture, setOffline, admin }) => {
   await enterCode("000000");
   await captureWhen("Too many attempts", "two-factor-paused");
 
+  await admin.firestore.doc("users/theo").update({ displayName: LONG_NAME });
   await lockApp(["interrupted"]);
   await captureWhen("Laurel is locked", "lock-biometric");
   await pressButton("Use face recognition");

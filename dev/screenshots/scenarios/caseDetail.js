@@ -16,6 +16,17 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await press("Demographics", "tab");
   await page.getByText("School teacher").waitFor();
   await capture("case-demographics");
+  await press("Edit demographics");
+  await press("Ancestries");
+  await press("Irish", "checkbox");
+  await capture("case-ancestries");
+  await press("Done");
+  await press(/^Close$/);
+  await press("Edit demographics");
+  await page.getByText("Your unsaved changes were restored.").waitFor();
+  await capture("case-form-restored");
+  await press("Discard");
+  await press(/^Close$/);
   await press("Case actions");
   await capture("case-actions");
   await press("Change director");
@@ -58,6 +69,9 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await press("Back");
   await press(/^Sync: 2 changes waiting/);
   await capture("sync-waiting");
+  await press(/Place of death/);
+  await capture("sync-waiting-change");
+  await press(/^Close$/);
 
   await setOffline(false);
   await page.getByText("Keep selected").waitFor();
@@ -76,10 +90,15 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await capture("sync-correction");
   await press("Close");
   await press("Back");
+  await capture("case-list-needs-attention");
 
   await press(/^Margaret O’Neill/);
   await press("Vitals", "tab");
   await capture("case-notices");
+  await press("Edit Dates");
+  await page.getByText("Review it first.").first().waitFor();
+  await capture("case-form-blocked");
+  await press(/^Close$/);
   await press("Review Vitals");
   await press("Keep selected");
   await page.getByText("A change was not accepted").waitFor();

@@ -75,8 +75,9 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   const { caseTypes } = (await organisation.get()).data();
   await organisation.update({ caseTypes: caseTypes.filter(({ id }) => id !== "burial") });
   await setOffline(false);
-  await captureWithText("Not synced", "case-list-not-synced");
+  await captureWithText("Change not accepted", "case-list-toast");
   await page.getByText("Change not accepted").waitFor({ state: "hidden" });
+  await captureWithText("Not synced", "case-list-not-synced");
 
   await page.getByRole("tab", { name: "Tasks" }).click();
   await pressButton("New task");

@@ -1,15 +1,15 @@
 const LISTENER_URL = /Firestore\/Listen/;
 const QUERY_URL = /:runQuery/;
 
-export default async ({ page, capture, submitSignIn, admin, expectError }) => {
-  /** Delays the requests to `url` until the returned function is called. */
-  const holdRequests = async (url) => {
-    let release;
-    const released = new Promise((resolve) => (release = resolve));
-    await page.route(url, (route) => released.then(() => route.fallback()));
-    return release;
-  };
-
+export default async ({
+  page,
+  capture,
+  submitSignIn,
+  admin,
+  expectError,
+  holdRequests,
+  setOffline,
+}) => {
   expectError(/Backend didn't respond within/);
   const releaseListeners = await holdRequests(LISTENER_URL);
   const releaseQueries = await holdRequests(QUERY_URL);
@@ -21,6 +21,11 @@ export default async ({ page, capture, submitSignIn, admin, expectError }) => {
   await page.getByRole("button", { name: "Not now" }).click();
   await page.getByRole("progressbar", { name: "Loading cases" }).waitFor();
   await capture("case-list-loading");
+
+  await setOffline(true);
+  await page.getByText("Cases have not reached this phone yet").waitFor();
+  await capture("case-list-unavailable");
+  await setOffline(false);
 
   releaseQueries();
   await page.getByText("Pinned").waitFor();

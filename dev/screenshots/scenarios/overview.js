@@ -52,6 +52,8 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await capture("overview-first-call");
   await revealText("Next tasks");
   await capture("overview-certificate");
+  await press(/^\d+ more$/);
+  await capture("overview-certificate-all");
   await press(/^First call and care/);
   await page.getByText("Care alerts").waitFor();
   await capture("first-call");

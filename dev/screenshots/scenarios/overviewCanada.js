@@ -8,6 +8,11 @@ export default async ({ page, capture, signIn }) => {
   await press("Add SIN");
   await page.getByText("Details of death").waitFor();
   await capture("overview-canada-vitals");
+  await page.getByLabel("ID number", { exact: true }).click();
+  await page.getByLabel("ID number", { exact: true }).fill("");
+  await press("Save");
+  await page.getByRole("alert").first().waitFor();
+  await capture("overview-canada-id-error");
   await press("Close");
   await press("Add Home address");
   await page.getByText("Marriage and parents").waitFor();

@@ -59,7 +59,7 @@ const CodeField = ({ value, error, isDisabled, onChange, ...inputProps }) => {
 
 const styles = StyleSheet.create({
   boxes: { flexDirection: "row", gap: spacing.sm },
-  box: { flex: 1 },
+  box: { flex: 1, maxWidth: 60 },
   digit: { flex: 1, paddingVertical: 11 },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { color: "transparent", opacity: 0.02 },

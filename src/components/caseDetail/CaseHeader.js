@@ -86,7 +86,11 @@ const CaseHeader = ({ caseSummary }) => {
         {name}
       </AppText>
       <View style={styles.details}>
-        <CaseStatusPill status={caseSummary.status} syncState={syncState} />
+        <CaseStatusPill
+          status={caseSummary.status}
+          syncState={syncState}
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+        />
         <AppText
           variant="caption"
           color="onHeaderSecondary"

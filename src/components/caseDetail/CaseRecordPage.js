@@ -34,7 +34,8 @@ const CaseRecordPage = ({ caseId, collection, rowProps }) => {
       {isEditable && (
         <FloatingAction
           icon="pencil-outline"
-          label={editTitle}
+          label="Edit"
+          aria-label={editTitle}
           isAboveTabBar={false}
           onPress={() => openForm()}
         />

@@ -1,4 +1,5 @@
-import { describeTag } from "../../../domain/custody/tags";
+import { describeTag, formatTagCode, getTagIcon } from "../../../domain/custody/tags";
+import { joinDetails } from "../../../domain/joinDetails";
 import { formatPersonName } from "../../../domain/personName";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { listTagsInCare } from "../../services/tags";
@@ -38,8 +39,8 @@ const CloseCaseSheet = ({ caseSummary, onClose, onConfirm }) => {
             {tags.map((tag) => (
               <DetailRow
                 key={tag.id}
-                icon="tag-outline"
-                label={`${describeTag(tag)} · ${tag.code}`}
+                icon={getTagIcon(tag)}
+                label={joinDetails([describeTag(tag), formatTagCode(tag.code)])}
                 value={tag.lastLocation}
               />
             ))}

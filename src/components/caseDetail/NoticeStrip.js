@@ -17,7 +17,12 @@ const NoticeStrip = (props) => {
 };
 
 const styles = StyleSheet.create({
-  strip: { minHeight: sizes.touchTarget, borderRadius: 0, paddingVertical: spacing.sm },
+  strip: {
+    minHeight: sizes.touchTarget,
+    marginBottom: 1,
+    borderRadius: 0,
+    paddingVertical: spacing.sm,
+  },
 });
 
 export default NoticeStrip;

@@ -12,6 +12,7 @@ import ProgressMeter from "../common/ProgressMeter";
 import RowDivider from "../common/RowDivider";
 import { formatTaskProgress, getCaseFacts } from "./caseFacts";
 import CaseIdentity from "./CaseIdentity";
+import { joinLabels } from "./caseLabels";
 import { useCaseIdentity } from "./useCaseIdentity";
 
 const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
@@ -20,14 +21,12 @@ const CaseCard = ({ caseRow, detail, isLast, ...rowProps }) => {
   const progress = getTaskProgress(caseRow);
   const progressText = formatTaskProgress(progress);
   const { identityProps, label: identityLabel } = useCaseIdentity({ caseRow, detail });
-  const label = [
+  const label = joinLabels([
     identityLabel,
     ...facts.map(({ text }) => text),
     ...alerts.map(({ title }) => title),
     progressText,
-  ]
-    .filter(Boolean)
-    .join(", ");
+  ]);
 
   return (
     <View style={!isLast && styles.spaced}>

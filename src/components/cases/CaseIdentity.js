@@ -5,6 +5,7 @@ import { spacing } from "../../constants/theme";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
 import CountBadge from "../common/CountBadge";
+import Icon from "../common/Icon";
 import { ATTENTION_LABEL, formatCaseCaption, formatUnreadNotes } from "./caseLabels";
 import CaseStatusPill from "./CaseStatusPill";
 import { useIsNarrow } from "./useIsNarrow";
@@ -23,8 +24,8 @@ const CaseIdentity = ({ caseRow, detail, fact }) => {
     <View style={styles.identity}>
       {hasAvatar && <Avatar name={name} />}
       <View style={styles.text}>
-        <View style={styles.nameRow}>
-          <AppText variant="rowTitle" style={styles.name}>
+        <View style={styles.line}>
+          <AppText variant="rowTitle" style={styles.lineText}>
             {name}
           </AppText>
           <CountBadge count={unreadNoteCount} label={formatUnreadNotes(unreadNoteCount)} />
@@ -38,9 +39,12 @@ const CaseIdentity = ({ caseRow, detail, fact }) => {
           </AppText>
         )}
         {syncState === "failed" && (
-          <AppText variant="caption" weight="semibold" color="error">
-            {ATTENTION_LABEL}
-          </AppText>
+          <View style={styles.line}>
+            <Icon name="cloud-alert-outline" size={16} color="error" />
+            <AppText variant="caption" weight="semibold" color="error" style={styles.lineText}>
+              {ATTENTION_LABEL}
+            </AppText>
+          </View>
         )}
         {!hasSidePill && <View style={styles.lowerPill}>{pill}</View>}
       </View>
@@ -58,8 +62,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1, marginRight: -spacing.sm },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-  name: { flexShrink: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: 6 },
+  lineText: { flexShrink: 1 },
   lowerPill: { alignItems: "flex-start", marginTop: spacing.xs },
 });
 

@@ -5,6 +5,7 @@ import { useCaseCacheState, useCaseList } from "../../hooks/useCaseList";
 import { useMemberNames } from "../../hooks/useMembers";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOrganisation } from "../../hooks/useOrganisation";
+import { getSectionItemKey, getSectionItemType } from "../common/sectionItems";
 import SectionLabel from "../common/SectionLabel";
 import useListContentStyle from "../common/useListContentStyle";
 import CaseActionsSheet from "./CaseActionsSheet";
@@ -17,9 +18,6 @@ import TodayStrip from "./TodayStrip";
 
 // With an anchor, a case that is pinned or created would be inserted above the visible area.
 const NO_SCROLL_ANCHOR = { disabled: true };
-
-const getItemKey = ({ key }) => key;
-const getItemType = ({ caseRow }) => (caseRow ? "case" : "title");
 
 const CaseList = ({ view, onViewChange, searchText }) => {
   const { result, loadMore } = useCaseList({ view, searchText });
@@ -38,7 +36,7 @@ const CaseList = ({ view, onViewChange, searchText }) => {
   if (!result || !cacheState) return null;
   if (cacheState.isEmpty) return <NoCasesState isSynced={cacheState.isComplete} />;
 
-  const renderItem = ({ item: { title, caseRow, isFirst, isLast } }) => {
+  const renderItem = ({ item: { title, row: caseRow, isFirst, isLast } }) => {
     if (!caseRow) return <SectionLabel isInList>{title}</SectionLabel>;
     return (
       <CaseListItem
@@ -67,8 +65,8 @@ const CaseList = ({ view, onViewChange, searchText }) => {
         testID="case-list"
         data={getCaseListItems(result, view, caseTypes)}
         renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
+        keyExtractor={getSectionItemKey}
+        getItemType={getSectionItemType}
         ListHeaderComponent={header}
         ListFooterComponent={
           <CaseListFooter

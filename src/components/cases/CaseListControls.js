@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { STATUS_FILTER_OPTIONS, toggleFilterValue } from "../../../domain/caseListView";
-import { spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import ChoiceChip from "../common/ChoiceChip";
 import IconAction from "../common/IconAction";
 import CaseViewSheet from "./CaseViewSheet";
@@ -29,6 +29,7 @@ const CaseListControls = ({ view, onChange }) => {
           <ChoiceChip
             key={value}
             label={label}
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
             isCompact={hasCompactChips}
             isSelected={statusFilter.includes(value)}
             onPress={() => onChange({ statusFilter: toggleFilterValue(statusFilter, value) })}

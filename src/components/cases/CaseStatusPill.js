@@ -8,19 +8,18 @@ const STATUS_STYLES = {
   closed: { icon: "lock-outline", tone: "neutral" },
 };
 
-const SYNC_STYLES = {
-  waiting: { icon: "cloud-upload-outline" },
-  failed: { icon: "cloud-alert-outline", tone: "error" },
-};
+/** While `syncState` is "waiting", a cloud replaces the status icon. */
+const CaseStatusPill = ({ status, syncState, maxFontScale }) => {
+  const { icon, tone } = STATUS_STYLES[status];
 
-/** With `syncState` ("waiting" or "failed") a cloud replaces the status icon. */
-const CaseStatusPill = ({ status, syncState, style }) => (
-  <Pill
-    label={CASE_STATUS_LABELS[status]}
-    {...STATUS_STYLES[status]}
-    {...SYNC_STYLES[syncState]}
-    style={style}
-  />
-);
+  return (
+    <Pill
+      label={CASE_STATUS_LABELS[status]}
+      icon={syncState === "waiting" ? "cloud-upload-outline" : icon}
+      tone={tone}
+      maxFontScale={maxFontScale}
+    />
+  );
+};
 
 export default CaseStatusPill;

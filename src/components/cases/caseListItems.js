@@ -1,15 +1,7 @@
 import { SORT_OPTIONS } from "../../../domain/caseListView";
+import { toSectionItems } from "../common/sectionItems";
 
-const toSectionItems = (title, caseRows) => {
-  if (caseRows.length === 0) return [];
-  const caseItems = caseRows.map((caseRow, index) => ({
-    key: caseRow.id,
-    caseRow,
-    isFirst: index === 0,
-    isLast: index === caseRows.length - 1,
-  }));
-  return [{ key: title, title }, ...caseItems];
-};
+const toCaseItems = (title, caseRows) => toSectionItems(title, caseRows, ({ id }) => id);
 
 const getViewTitle = ({ sort, caseTypeFilter }, caseTypes) => {
   const { title } = SORT_OPTIONS.find(({ value }) => value === sort);
@@ -19,13 +11,13 @@ const getViewTitle = ({ sort, caseTypeFilter }, caseTypes) => {
   return typeNames.length > 0 ? `${title} · ${typeNames.join(", ")}` : title;
 };
 
-/** Flattens a `useCaseList` result into `{ key, title }` and `{ key, caseRow, isFirst, isLast }`. */
+/** Flattens a `useCaseList` result into section items whose rows are case rows. */
 export const getCaseListItems = (result, view, caseTypes) => {
   if (result.isSearch) {
-    return toSectionItems(result.isApproximate ? "Similar cases" : "Matching cases", result.cases);
+    return toCaseItems(result.isApproximate ? "Similar cases" : "Matching cases", result.cases);
   }
   return [
-    ...toSectionItems("Pinned", result.pinnedCases),
-    ...toSectionItems(getViewTitle(view, caseTypes), result.cases),
+    ...toCaseItems("Pinned", result.pinnedCases),
+    ...toCaseItems(getViewTitle(view, caseTypes), result.cases),
   ];
 };

@@ -5,5 +5,5 @@ import { getCaseLabel } from "./caseLabels";
 export const useCaseIdentity = ({ caseRow, detail, fact }) => {
   const syncState = useCaseSyncState(caseRow);
   const identityProps = { caseRow: { ...caseRow, syncState }, detail, fact };
-  return { identityProps, label: getCaseLabel(identityProps) };
+  return { identityProps, label: getCaseLabel(identityProps.caseRow, detail, fact) };
 };

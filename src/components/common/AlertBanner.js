@@ -6,6 +6,10 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import IconAction from "./IconAction";
 import useAnnouncement from "./useAnnouncement";
+import useFontScale from "./useFontScale";
+
+// With less room than this for the text, the action moves below it.
+const MIN_TEXT_WIDTH = 150;
 
 const DEFAULT_ICONS = {
   primary: "information-outline",
@@ -29,13 +33,18 @@ const AlertBanner = ({
 }) => {
   const { colors } = useTheme();
   const { foreground, container } = tones[tone];
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale(maxFontScale);
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(". "));
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={styles.content}>
-        <View accessible role={isAnnounced ? "alert" : undefined} style={styles.text}>
+        <View
+          accessible
+          role={isAnnounced ? "alert" : undefined}
+          style={[styles.text, { flexBasis }]}
+        >
           {Boolean(title) && (
             <AppText weight="semibold" maxFontSizeMultiplier={maxFontScale} color={foreground}>
               {title}
@@ -92,7 +101,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1 },
   action: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
   dismiss: { marginRight: -spacing.md, marginVertical: -spacing.sm },
 });

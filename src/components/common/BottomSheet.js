@@ -50,7 +50,7 @@ const OpenSheet = ({
   const closeSheet = () => onClose();
   const { dragGesture, dragStyle } = useDragToDismiss(closeSheet);
   const isCovered = useIsSheetCovered(hasBackdrop);
-  const topMargin = Math.max(spacing.xl, useToastClearance());
+  const topMargin = Math.max(spacing.sm, useToastClearance());
   useBackButton(closeSheet);
   useSheetDismissal(closeSheet);
   useAnnouncement(label);
@@ -78,6 +78,7 @@ const OpenSheet = ({
             style={[
               styles.sheet,
               { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.md },
+              !hasBackdrop && { boxShadow: `0 0 0 1px ${colors.divider}` },
               dragStyle,
             ]}
           >

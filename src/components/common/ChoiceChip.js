@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { radius, sizes, spacing } from "../../constants/theme";
+import { MAX_FONT_SCALE, radius, sizes, spacing } from "../../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
@@ -12,6 +12,7 @@ const ChoiceChip = ({
   icon,
   trailingIcon,
   isCompact = false,
+  maxFontScale = MAX_FONT_SCALE,
   ...pressableProps
 }) => {
   const { colors } = useTheme();
@@ -44,6 +45,7 @@ const ChoiceChip = ({
         <AppText
           variant={isCompact ? "chip" : "label"}
           weight="medium"
+          maxFontSizeMultiplier={maxFontScale}
           color={foreground}
           style={styles.label}
         >
@@ -56,7 +58,12 @@ const ChoiceChip = ({
 };
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: "100%", justifyContent: "center" },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingVertical: spacing.xs,
+  },
   pressed: { opacity: 0.6 },
   chip: {
     minHeight: 34,

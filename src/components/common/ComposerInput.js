@@ -1,12 +1,12 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { MAX_FONT_SCALE, sizes, spacing, typography } from "../../constants/theme";
+import { StyleSheet } from "react-native";
+import { sizes, spacing, typography } from "../../constants/theme";
 import BaseInput from "./BaseInput";
+import useFontScale from "./useFontScale";
 
 const ComposerInput = ({ value, placeholder, style, ...inputProps }) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // A multiline input can keep its grown height after its value is cleared from code.
-  const emptyHeight =
-    2 * spacing.md + typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const emptyHeight = 2 * spacing.md + typography.body.lineHeight * fontScale;
 
   return (
     <BaseInput

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { radius, spacing, tones } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, spacing, tones } from "../../constants/theme";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Logo from "./Logo";
+import useFontScale from "./useFontScale";
+
+const MAX_TITLE_WIDTH = 250;
+const MAX_MESSAGE_WIDTH = 300;
 
 /** Shows the logo when it has no `icon`. */
 const EmptyState = ({
@@ -18,7 +22,8 @@ const EmptyState = ({
 }) => {
   const { colors } = useTheme();
   const { foreground, container } = tones[tone];
-  const circleSize = isCompact ? 64 : 112;
+  const fontScale = useFontScale();
+  const circleSize = isCompact || fontScale > MAX_COMPACT_FONT_SCALE ? 64 : 112;
 
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
@@ -38,12 +43,16 @@ const EmptyState = ({
         role="heading"
         variant={isCompact ? "rowTitle" : "heading"}
         isCentered
-        style={styles.title}
+        style={{ maxWidth: MAX_TITLE_WIDTH * fontScale }}
       >
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color="textSecondary" isCentered style={styles.message}>
+        <AppText
+          color="textSecondary"
+          isCentered
+          style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}
+        >
           {message}
         </AppText>
       )}
@@ -69,8 +78,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radius.full,
   },
-  title: { maxWidth: 250 },
-  message: { maxWidth: 290 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });
 

@@ -4,18 +4,17 @@ import { MAX_COMPACT_FONT_SCALE, radius, shadows, sizes, spacing } from "../../c
 import ActionButton from "./ActionButton";
 import useColumnInset from "./useColumnInset";
 
-const FloatingAction = ({ label, icon = "plus", onPress, isAboveTabBar = true }) => {
+const FloatingAction = ({ icon = "plus", isAboveTabBar = true, ...buttonProps }) => {
   const right = useColumnInset();
   const insets = useSafeAreaInsets();
   const bottom = spacing.lg + (isAboveTabBar ? 0 : insets.bottom);
   return (
     <View style={[styles.container, { right, bottom }]}>
       <ActionButton
-        label={label}
         icon={icon}
-        onPress={onPress}
         maxFontScale={MAX_COMPACT_FONT_SCALE}
         style={styles.button}
+        {...buttonProps}
       />
     </View>
   );

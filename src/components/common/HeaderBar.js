@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
   endSide: { justifyContent: "flex-end" },
   wideSide: { flexBasis: "auto", flexShrink: 1 },
-  centeredTitle: { flexShrink: 1, padding: spacing.xs },
+  centeredTitle: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   largeRow: {
     minHeight: 64,
     flexDirection: "row",

@@ -1,7 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/theme";
-import ActionButton from "./ActionButton";
 import BottomSheet from "./BottomSheet";
+import ButtonRow from "./ButtonRow";
 import OptionList from "./OptionList";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
@@ -36,17 +34,12 @@ const OptionSheet = ({
   const handleClear = () => (isMultiple ? onChange([]) : chooseValue(null));
 
   const footer = (isMultiple || canClear) && (
-    <View style={styles.buttons}>
-      {canClear && (
-        <ActionButton
-          variant="tonal"
-          label={clearLabel}
-          onPress={handleClear}
-          style={styles.button}
-        />
-      )}
-      {isMultiple && <ActionButton label="Done" onPress={() => onClose()} style={styles.button} />}
-    </View>
+    <ButtonRow
+      actions={[
+        canClear && { label: clearLabel, onPress: handleClear },
+        isMultiple && { label: "Done", variant: "primary", onPress: () => onClose() },
+      ]}
+    />
   );
 
   return (
@@ -70,10 +63,5 @@ const OptionSheet = ({
     </BottomSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
-});
 
 export default OptionSheet;

@@ -1,16 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { radius, spacing, tones } from "../../constants/theme";
+import { MAX_FONT_SCALE, radius, spacing, tones } from "../../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
-const Pill = ({ label, icon, tone = "neutral", style }) => {
+const Pill = ({ label, icon, tone = "neutral", maxFontScale = MAX_FONT_SCALE, style }) => {
   const { colors } = useTheme();
   const { foreground, container } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: colors[container] }, style]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <AppText variant="chip" color={foreground} style={styles.label}>
+      <AppText
+        variant="chip"
+        maxFontSizeMultiplier={maxFontScale}
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

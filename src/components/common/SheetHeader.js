@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from "../../constants/theme";
+import { radius, sizes, spacing } from "../../constants/theme";
 import AppText from "./AppText";
 import IconAction from "./IconAction";
 
@@ -11,13 +11,7 @@ const SheetHeader = ({ title, onClose }) => {
       <View style={[styles.grabber, { backgroundColor: colors.outline }]} />
       {Boolean(title) && (
         <View style={styles.titleRow}>
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={3}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.title}
-          >
+          <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
           <IconAction icon="close" label="Close" onPress={onClose} style={styles.close} />

@@ -8,13 +8,11 @@ import CountBadge from "./CountBadge";
 import OverflowHint from "./OverflowHint";
 import Touchable from "./Touchable";
 import getTabItems from "./getTabItems";
-import useColumnInset from "./useColumnInset";
 
 /** Reads the screen options `title` and `tabBarBadge`. */
 const TopTabBar = (tabBarProps) => {
   const { colors } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
-  const paddingHorizontal = useColumnInset() - spacing.lg;
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const [tabCenters, setTabCenters] = useState({});
@@ -46,7 +44,7 @@ const TopTabBar = (tabBarProps) => {
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal }}
+        contentContainerStyle={styles.tabs}
         onContentSizeChange={(width) => setContentWidth(width)}
         onScroll={handleScroll}
         scrollEventThrottle={16}
@@ -78,6 +76,7 @@ const TopTabBar = (tabBarProps) => {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
+  tabs: { flexGrow: 1, justifyContent: "center" },
   tab: {
     minHeight: sizes.control,
     flexDirection: "row",

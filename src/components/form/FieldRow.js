@@ -1,13 +1,14 @@
 import { Children } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+import useFontScale from "../common/useFontScale";
 
-const MIN_FIELD_WIDTH = 120;
+const MIN_FIELD_WIDTH = 140;
 
-/** Places inputs side by side, and stacks them when large text leaves too little room. */
+/** Places inputs side by side, and stacks them on a narrow phone or with large text. */
 const FieldRow = ({ children }) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (

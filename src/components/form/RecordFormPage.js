@@ -6,6 +6,9 @@ import FormPage from "../common/FormPage";
 import DraftNotice from "./DraftNotice";
 import SaveButton from "./SaveButton";
 
+// Keeps the top of the card, and its title, in view above a card's first field.
+const REVEAL_MARGIN = 44;
+
 /** A scrolling form with Save above the keyboard. It opens at the field named `focusField`. */
 const RecordFormPage = ({ form, saveLabel, focusField, children }) => {
   const { registry, isDraftLoaded } = form;
@@ -14,7 +17,9 @@ const RecordFormPage = ({ form, saveLabel, focusField, children }) => {
 
   useEffect(() => {
     registry.setScrollHandler((view) =>
-      view.measureLayout(contentRef.current, (_, top) => scrollRef.current?.scrollTo({ y: top })),
+      view.measureLayout(contentRef.current, (_, top) =>
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - REVEAL_MARGIN) }),
+      ),
     );
   }, [registry]);
 

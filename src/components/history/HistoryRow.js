@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { joinDetails } from "../../../domain/custody/caseText";
+import { joinDetails } from "../../../domain/joinDetails";
 import { getMemberName } from "../../../domain/memberName";
 import { describeAuditEvent } from "../../../domain/mutations/describeAuditEvent";
 import { formatZonedTime } from "../../../domain/zonedTime";
 import { spacing } from "../../constants/theme";
+import { useIsNarrow } from "../cases/useIsNarrow";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
 import GroupedRow from "../common/GroupedRow";
@@ -14,11 +15,12 @@ const HistoryRow = ({ event, context, isFirst, isLast }) => {
   const { title, changes } = describeAuditEvent(event, context);
   const authorName = getMemberName(context.members, event.authorId);
   const time = formatZonedTime(event.createdAt, context.organisation.timeZone);
+  const isNarrow = useIsNarrow();
   const isSubjectListed = changes.some(({ to }) => to === event.subject);
 
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast} style={styles.row}>
-      <Avatar name={authorName} size={36} />
+      {!isNarrow && <Avatar name={authorName} size={36} />}
       <View accessible style={styles.text}>
         <View>
           <AppText weight="semibold">

@@ -48,6 +48,7 @@ const LockLayout = ({ avatar, title, message, error, footer, children }) => {
 const styles = StyleSheet.create({
   content: {
     ...columnStyle,
+    maxWidth: 440,
     flexGrow: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { joinDetails } from "../../../domain/custody/caseText";
+import { joinDetails } from "../../../domain/joinDetails";
 import { intakeRecord } from "../../../domain/intake";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import Card from "../common/Card";

@@ -1,3 +1,4 @@
+import { joinDetails } from "../../../domain/joinDetails";
 import { formatZonedTime } from "../../../domain/zonedTime";
 import TodayCaseList from "../../components/cases/TodayCaseList";
 import { useOrganisation } from "../../hooks/useOrganisation";
@@ -12,7 +13,7 @@ const EMPTY_STATE = {
 const ServicesTodayScreen = () => {
   const { timeZone } = useOrganisation();
   const formatService = ({ serviceAt, serviceLocation }) =>
-    [formatZonedTime(serviceAt, timeZone), serviceLocation].filter(Boolean).join(" · ");
+    joinDetails([formatZonedTime(serviceAt, timeZone), serviceLocation]);
 
   return (
     <TodayCaseList

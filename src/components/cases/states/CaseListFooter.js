@@ -45,7 +45,6 @@ const CaseListFooter = ({ result, view, cacheState, onViewChange }) => {
       title={
         result.pinnedCases.length > 0 ? "No other cases in this view" : "No cases in this view"
       }
-      message="Choose another status or case type to see more."
       action={{ label: "Show all cases", onPress: () => onViewChange(NO_FILTERS) }}
     />
   );

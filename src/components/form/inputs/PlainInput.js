@@ -11,7 +11,7 @@ const PlainInput = (props) => {
     <TextField
       {...getTextFieldProps(props)}
       {...KEYBOARD_PROPS[field.input]}
-      placeholder={canTypeUnknown ? "Type Unknown if not known" : undefined}
+      placeholder={canTypeUnknown ? "Or type Unknown" : undefined}
       onFocus={onFocus}
       trailingAction={trailingAction}
     />
