@@ -24,7 +24,7 @@ import {
   createTimeField,
 } from "./records/fields.js";
 
-const NAME_PART = { icon: "account-outline", group: "name", isHalfWidth: true };
+const NAME_PART = { icon: "account-outline", group: "name" };
 const ID_PART = {
   icon: "card-account-details-outline",
   group: "id",
@@ -38,8 +38,18 @@ export const vitalsRecord = defineRecord({
       id: "name",
       title: "Name",
       fields: [
-        createNameField({ ...NAME_PART, name: "firstName", label: "First name" }),
-        createNameField({ ...NAME_PART, name: "middleName", label: "Middle name" }),
+        createNameField({
+          ...NAME_PART,
+          name: "firstName",
+          label: "First name",
+          isHalfWidth: true,
+        }),
+        createNameField({
+          ...NAME_PART,
+          name: "middleName",
+          label: "Middle name",
+          isHalfWidth: true,
+        }),
         createNameField({ ...NAME_PART, name: "lastName", label: "Last name", isRequired: true }),
         createNameField({ ...NAME_PART, name: "suffix", label: "Suffix" }),
         createNameField({
