@@ -38,6 +38,8 @@ const ToastHost = () => {
     >
       <Toast
         config={TOAST_CONFIG}
+        // Until the first toast, the default type would be mounted, invisible but taking touches.
+        type="notice"
         position="bottom"
         bottomOffset={0}
         avoidKeyboard={false}

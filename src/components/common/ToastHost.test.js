@@ -10,6 +10,10 @@ beforeEach(async () => {
   await renderWithTheme(<View />);
 });
 
+test("nothing that could take a touch is mounted before the first toast", () => {
+  expect(screen.getByTestId("toastAnimatedContainer")).toBeEmptyElement();
+});
+
 test("pressing the action runs it and hides the toast", () => {
   const onPress = jest.fn();
   act(() => showToast({ title: "Task done", action: { label: "Undo", onPress } }));
