@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { getMemberName } from "../../../domain/memberName";
@@ -8,12 +8,9 @@ import { spacing } from "../../constants/theme";
 import { useCaseDocumentPages } from "../../hooks/useCaseDocumentPages";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useCase } from "../../hooks/useDocuments";
 import { useMembers } from "../../hooks/useMembers";
 import { useOrganisation } from "../../hooks/useOrganisation";
 import { useBlockedChanges } from "../../hooks/useQueuedChanges";
-import { useSaveAction } from "../../hooks/useSaveAction";
-import { markAnswered, retryMessage } from "../../services/family";
 import AppText from "../common/AppText";
 import useColumnInset from "../common/useColumnInset";
 import OlderPageFooter from "../lists/OlderPageFooter";
@@ -21,6 +18,7 @@ import ChangeSheet from "../sync/ChangeSheet";
 import MessageBubble from "./MessageBubble";
 import MessageCaption from "./MessageCaption";
 import NoMessagesState from "./NoMessagesState";
+import useMessageAction from "./useMessageAction";
 
 // A new message moves the thread only for a reader who is already at its end.
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
@@ -37,34 +35,19 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
   const { timeZone } = useOrganisation();
   const members = useMembers();
   const currentTime = useCurrentTime();
-  const caseSummary = useCase(caseId);
   const blockedEntries = useBlockedChanges();
-  const runSave = useSaveAction();
   const paddingHorizontal = useColumnInset();
   const [reviewedMutationId, setReviewedMutationId] = useState(null);
+  const getAction = useMessageAction({
+    caseId,
+    isEditable,
+    blockedEntries,
+    onReview: setReviewedMutationId,
+  });
   const { documents: messages, ...paging } = useCaseDocumentPages(caseId, "messages");
 
   if (!messages) return null;
   if (messages.length === 0) return <NoMessagesState isEditable={isEditable} />;
-
-  const getAction = (message) => {
-    const blockedEntry = blockedEntries.find(({ mutation }) => mutation.documentId === message.id);
-    if (blockedEntry) {
-      return { label: "Review", onPress: () => setReviewedMutationId(blockedEntry.mutation.id) };
-    }
-    if (!isEditable) return null;
-    if (message.state === "failed" && message.authorId === userId) {
-      return {
-        label: "Retry",
-        onPress: () => runSave((session) => retryMessage(session, message)),
-      };
-    }
-    if (message === messages[0] && message.direction === "in" && caseSummary?.isAwaitingReply) {
-      const onPress = () => runSave((session) => markAnswered(session, caseSummary));
-      return { label: "Mark as answered", onPress };
-    }
-    return null;
-  };
 
   const getSenderName = ({ direction, authorId, senderName }) => {
     if (direction === "in") return senderName ?? "Family";
@@ -85,7 +68,7 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
           message={message}
           senderName={getSenderName(message)}
           time={formatZonedTime(message.sentAt, timeZone)}
-          action={getAction(message)}
+          action={getAction(message, index === 0)}
         />
       </MessageBubble>
     </View>
@@ -122,4 +105,5 @@ const styles = StyleSheet.create({
   label: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });
 
-export default MessageThread;
+// The tab renders again as the keyboard starts to move.
+export default memo(MessageThread);

@@ -24,7 +24,7 @@ const DonePanel = () => {
 const renderDonePanel = () => <DonePanel />;
 
 /** Swipes leftward, because rightward goes back on iOS. `onDone` resolves with whether it saved. */
-const SwipeToDone = ({ onDone, isEnabled, style, children }) => {
+const SwipeToDone = ({ onDone, style, children }) => {
   const swipeableRef = useRef(null);
 
   const handleOpen = async () => {
@@ -34,7 +34,6 @@ const SwipeToDone = ({ onDone, isEnabled, style, children }) => {
   return (
     <Swipeable
       ref={swipeableRef}
-      enabled={isEnabled}
       rightThreshold={SWIPE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderDonePanel}

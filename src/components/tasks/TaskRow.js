@@ -34,30 +34,34 @@ const TaskRow = ({
     </View>
   );
 
+  const row = (
+    <GroupedRow
+      isFirst={isFirst}
+      isLast={isLast}
+      leading={<TaskCheckbox task={task} isDisabled={isReadOnly} onToggle={actions.toggleTask} />}
+      onPress={isReadOnly ? undefined : () => actions.openTask(task)}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <AppText weight="medium" color={isDone ? "textSecondary" : "text"} numberOfLines={3}>
+          {task.title}
+        </AppText>
+        <TaskCaption subject={subject} assignee={assignee} />
+        {isStacked && state}
+      </View>
+      {!isStacked && state}
+    </GroupedRow>
+  );
+
+  if (isDone || isReadOnly) return row;
   return (
     <SwipeToDone
       // An Undo can arrive before the swiped row has left, and must close it.
       key={task.fieldEdits?.status?.at}
-      isEnabled={!isDone && !isReadOnly}
       onDone={() => actions.toggleTask(task)}
       style={[isFirst && styles.first, isLast && styles.last]}
     >
-      <GroupedRow
-        isFirst={isFirst}
-        isLast={isLast}
-        leading={<TaskCheckbox task={task} isDisabled={isReadOnly} onToggle={actions.toggleTask} />}
-        onPress={isReadOnly ? undefined : () => actions.openTask(task)}
-        style={styles.row}
-      >
-        <View style={styles.text}>
-          <AppText weight="medium" color={isDone ? "textSecondary" : "text"} numberOfLines={3}>
-            {task.title}
-          </AppText>
-          <TaskCaption subject={subject} assignee={assignee} />
-          {isStacked && state}
-        </View>
-        {!isStacked && state}
-      </GroupedRow>
+      {row}
     </SwipeToDone>
   );
 };

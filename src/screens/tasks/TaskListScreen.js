@@ -33,18 +33,23 @@ const EMPTY_STATES = {
 const SegmentTasks = ({ segment }) => {
   const { userId } = useSession();
   const { tasks, hasMoreDone, showMoreDone } = useTaskList(segment === "mine" ? userId : null);
-  if (!tasks) return <SkeletonPage />;
   const moreButton = (
     <ActionButton variant="text" label="Show more" onPress={showMoreDone} style={styles.more} />
   );
   return (
-    <TaskList
-      tasks={tasks}
-      hasSubjects
-      hasAssignees={segment === "all"}
-      footer={hasMoreDone ? moreButton : null}
-      emptyState={<EmptyState icon="check-circle-outline" {...EMPTY_STATES[segment]} />}
-    />
+    <FeedLoader collection="tasks">
+      {tasks ? (
+        <TaskList
+          tasks={tasks}
+          hasSubjects
+          hasAssignees={segment === "all"}
+          footer={hasMoreDone ? moreButton : null}
+          emptyState={<EmptyState icon="check-circle-outline" {...EMPTY_STATES[segment]} />}
+        />
+      ) : (
+        <SkeletonPage />
+      )}
+    </FeedLoader>
   );
 };
 
@@ -58,9 +63,7 @@ const TaskListScreen = ({ navigation, route }) => {
         <SegmentedControl options={SEGMENT_OPTIONS} value={segment} onChange={selectSegment} />
       </HeaderBar>
       <ConnectionStrip />
-      <FeedLoader collection="tasks">
-        <SegmentTasks key={segment} segment={segment} />
-      </FeedLoader>
+      <SegmentTasks key={segment} segment={segment} />
       <FloatingAction label="New task" onPress={() => navigation.navigate("EditTask", {})} />
     </View>
   );
