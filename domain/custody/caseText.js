@@ -14,8 +14,6 @@ export const formatLifeDates = ({ dob, dod }) => {
 export const formatCaseReference = ({ caseNumber }) =>
   caseNumber ? `Case ${caseNumber}` : "No case number yet";
 
-export { joinDetails } from "../joinDetails.js";
-
 /** Says whose tag a failed identity check found. `holderCase` is the case of `tag`. */
 export const describeMismatch = ({ code, tag, holderCase }) => {
   const tagName = `Tag ${formatTagCode(code)}`;

@@ -169,3 +169,27 @@ test("a deleted task leaves the list", async () => {
   expect(await screen.findByText("Nothing is assigned to you")).toBeOnTheScreen();
   await waitUntilStored(task, "isDeleted", true);
 });
+
+test("a task whose status is in conflict opens instead of taking another change", async () => {
+  const task = await addOwnTask();
+  const phone = await openTaskList();
+  await findTaskCheckbox("Restock the van");
+  await phone.goOffline();
+  await toggleTask("Restock the van");
+  await screen.findByText("Task done");
+  await staff.apply({
+    mutationType: "updateTask",
+    orgId,
+    caseId: null,
+    documentId: task.id,
+    changedFields: { status: "in_progress" },
+    baseValues: { status: "open" },
+  });
+  await phone.goOnline();
+  await screen.findByText("Changed by someone else");
+  await pressButton("Close");
+
+  await toggleTask("Restock the van");
+
+  expect(await screen.findByText("Edit task")).toBeOnTheScreen();
+});

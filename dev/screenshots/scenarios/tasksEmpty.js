@@ -2,7 +2,6 @@
 import { createSteps } from "../featureSteps.js";
 
 const QUERY_URL = /:runQuery/;
-const DELAYED_COLLECTION = /"collectionId":"(tasks|tags|notifications)"/;
 
 const captureLists = async ({ capture }, { press }, state) => {
   await press("Tasks", "tab");
@@ -15,18 +14,13 @@ const captureLists = async ({ capture }, { press }, state) => {
 };
 
 export default async (context) => {
-  const { page, capture, signIn } = context;
+  const { page, capture, signIn, holdRequests } = context;
   const steps = createSteps(page);
-  let allowResponses;
-  const responsesAllowed = new Promise((resolve) => (allowResponses = resolve));
-  await page.route(QUERY_URL, async (route) => {
-    if (DELAYED_COLLECTION.test(route.request().postData())) await responsesAllowed;
-    await route.continue();
-  });
+  const releaseRequests = await holdRequests(QUERY_URL);
   await signIn("nora");
   await captureLists(context, steps, "loading");
 
-  allowResponses();
+  releaseRequests();
   await steps.waitForText("No one is in our care");
   await steps.press("Back");
   await captureLists(context, steps, "empty");

@@ -1,5 +1,6 @@
 import { isCaseClosed } from "../../../domain/caseStatus";
 import { dispositionRecord } from "../../../domain/custody/dispositionRecord";
+import { getCaseRecordPath } from "../../../domain/paths";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
@@ -21,7 +22,7 @@ const OpenCaseForm = ({ caseSummary, saveLabel, onSaved, children }) => {
   const session = useSession();
   const form = useRecordForm({
     record: dispositionRecord,
-    values: { disposition },
+    values: { disposition, path: getCaseRecordPath(caseId, "demographics") },
     draftKey: `disposition/${caseId}`,
     context: useRecordContext(),
     onSave: async ({ changedFields, baseValues }) => {

@@ -7,9 +7,9 @@ import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import AppText from "../common/AppText";
 import BottomSheet from "../common/BottomSheet";
+import ButtonRow from "../common/ButtonRow";
 import IconAction from "../common/IconAction";
 import Pill from "../common/Pill";
-import ButtonRow from "./ButtonRow";
 import CheckInPanel from "./CheckInPanel";
 import TagSummary from "./TagSummary";
 
@@ -19,6 +19,7 @@ const TagHeader = ({ tag, onClose }) => (
       <Pill
         icon="tag-outline"
         tone="primary"
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
         label={tag.kind === "item" ? "Item" : describeTag(tag)}
       />
       <AppText

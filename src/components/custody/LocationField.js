@@ -2,7 +2,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { toOptions } from "../../../domain/options";
-import { spacing } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../constants/theme";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
 import ChoiceChip from "../common/ChoiceChip";
@@ -17,10 +17,22 @@ const SHEET_PADDING = 20;
 const LocationRow = ({ label, locations, value, error, onChange, onShowAll }) => (
   <FieldFrame error={error}>
     <View style={styles.labelRow}>
-      <AppText variant="caption" weight="medium" style={styles.label}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
-      <ActionButton variant="text" isCompact label="More" style={styles.more} onPress={onShowAll} />
+      <ActionButton
+        variant="text"
+        isCompact
+        label="More"
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        style={styles.more}
+        onPress={onShowAll}
+      />
     </View>
     <ScrollView
       horizontal
@@ -35,6 +47,7 @@ const LocationRow = ({ label, locations, value, error, onChange, onShowAll }) =>
         <ChoiceChip
           key={location}
           role="radio"
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
           label={location}
           isSelected={location === value}
           onPress={() => onChange(location)}

@@ -5,9 +5,9 @@ import { formatTagCode } from "../../../domain/custody/tags";
 import { MAX_COMPACT_FONT_SCALE, radius, spacing } from "../../constants/theme";
 import { useCodeGenerator } from "../../hooks/useCodeGenerator";
 import AppText from "../common/AppText";
+import ButtonRow from "../common/ButtonRow";
 import FieldFrame from "../common/FieldFrame";
 import IconAction from "../common/IconAction";
-import ButtonRow from "./ButtonRow";
 
 const SYMBOL_SIZE = 56;
 // A longer code makes a symbol too dense for this size.

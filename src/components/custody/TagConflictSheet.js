@@ -12,8 +12,8 @@ import { discardConflictedMutations } from "../../services/tagConflicts";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
 import BottomSheet from "../common/BottomSheet";
+import ButtonRow from "../common/ButtonRow";
 import ConfirmSheet from "../common/ConfirmSheet";
-import ButtonRow from "./ButtonRow";
 import ReplacementCodeForm from "./ReplacementCodeForm";
 import TagClaim from "./TagClaim";
 

@@ -20,6 +20,7 @@ const AudienceRow = ({ isSharedWithFamily, caption, onChange }) => (
   <View style={styles.audience}>
     <ChoiceChip
       isCompact
+      maxFontScale={MAX_COMPACT_FONT_SCALE}
       icon="checkbox-blank-outline"
       label="Share with family"
       isSelected={isSharedWithFamily}

@@ -3,7 +3,9 @@ import { useMemo } from "react";
 
 import { isTaskDone } from "../../../domain/task";
 import { useAdapters } from "../../hooks/useAdapters";
+import { useBlockedChanges } from "../../hooks/useQueuedChanges";
 import { useSaveAction } from "../../hooks/useSaveAction";
+import { findBlockedEdit } from "../../services/queuedChanges";
 import { setTaskStatus } from "../../services/tasks";
 import { showToast } from "../common/showToast";
 
@@ -12,11 +14,18 @@ const useTaskActions = () => {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const runSave = useSaveAction();
+  const blockedEntries = useBlockedChanges();
 
   return useMemo(() => {
+    const openTask = ({ id, caseId }) => navigation.navigate("EditTask", { taskId: id, caseId });
     const saveStatus = (task, status) => runSave((session) => setTaskStatus(session, task, status));
 
     const toggleTask = async (task) => {
+      // The form leads to the rejected or conflicting status, which is resolved first.
+      if (findBlockedEdit(blockedEntries, task.path, ["status"])) {
+        openTask(task);
+        return false;
+      }
       const status = isTaskDone(task) ? "open" : "done";
       if (!(await saveStatus(task, status))) return false;
       haptics.notifySuccess();
@@ -29,10 +38,8 @@ const useTaskActions = () => {
       return true;
     };
 
-    const openTask = ({ id, caseId }) => navigation.navigate("EditTask", { taskId: id, caseId });
-
     return { toggleTask, openTask };
-  }, [navigation, haptics, runSave]);
+  }, [navigation, haptics, runSave, blockedEntries]);
 };
 
 export default useTaskActions;

@@ -16,7 +16,7 @@ const ScanScreen = ({ navigation }) => {
   const [code, setCode] = useState(null);
   const [repeatFilter] = useState(() => createRepeatFilter(clock.getMonotonicTime));
 
-  // The previous confirmation would cover the check-in button.
+  // The previous confirmation names another person.
   const showTag = (tagCode) => {
     Toast.hide();
     setCode(tagCode);

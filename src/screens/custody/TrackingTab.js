@@ -3,9 +3,9 @@ import { useState } from "react";
 
 import { isCaseClosed } from "../../../domain/caseStatus";
 import CaseDetailLoader from "../../components/caseDetail/CaseDetailLoader";
+import ButtonRow from "../../components/common/ButtonRow";
 import ScrollPage from "../../components/common/ScrollPage";
 import SectionLabel from "../../components/common/SectionLabel";
-import ButtonRow from "../../components/custody/ButtonRow";
 import CaseTagList from "../../components/custody/CaseTagList";
 import CustodyTimeline from "../../components/custody/CustodyTimeline";
 import PrintSheet from "../../components/custody/PrintSheet";

@@ -38,7 +38,8 @@ const ServiceTab = ({ navigation, route }) => {
       {service && isEditable && (
         <FloatingAction
           icon="pencil-outline"
-          label="Edit service details"
+          label="Edit"
+          aria-label="Edit service details"
           isAboveTabBar={false}
           onPress={() => openForm()}
         />
