@@ -22,7 +22,8 @@ const OpenCaseForm = ({ caseSummary, saveLabel, onSaved, children }) => {
   const session = useSession();
   const form = useRecordForm({
     record: dispositionRecord,
-    values: { disposition, path: getCaseRecordPath(caseId, "demographics") },
+    values: { disposition },
+    path: getCaseRecordPath(caseId, "demographics"),
     draftKey: `disposition/${caseId}`,
     context: useRecordContext(),
     onSave: async ({ changedFields, baseValues }) => {

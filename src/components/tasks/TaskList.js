@@ -99,7 +99,7 @@ const TaskList = ({
       data={items}
       renderItem={renderItem}
       // A swipeable row is costly to mount, so few are kept off screen.
-      initialNumToRender={10}
+      initialNumToRender={12}
       windowSize={5}
       itemLayoutAnimation={LinearTransition}
       skipEnteringExitingAnimations
