@@ -1,13 +1,14 @@
 // The screens that the README and the user guide show, side by side, in docs/images.
 import { createSteps } from "../featureSteps.js";
 
-export default async ({ page, capture, signIn }) => {
+export default async ({ page, capture, signIn, admin }) => {
   const { press, fill, scanTag, waitForText } = createSteps(page);
   const captureWithText = async (text, name) => {
     await waitForText(text);
     await capture(`guide-${name}`);
   };
 
+  await admin.firestore.doc("cases/samuel-adeyemi").update({ disposition: null });
   await signIn("dana");
   await page.getByText("Alder Creek Funeral Home").click();
   await press("Not now");
@@ -23,6 +24,19 @@ export default async ({ page, capture, signIn }) => {
   await captureWithText("Shared with family", "notes");
   await press("Tracking", "tab");
   await captureWithText("Identity verified", "tracking");
+  await press("Send to cremation");
+  await press("Scan the decedent’s tag");
+  await scanTag("FH-00123");
+  await press("Removed", "radio");
+  await captureWithText(/^Match$/, "checklist");
+  await press("Close");
+  await press("Back");
+
+  await press(/^Samuel Adeyemi/);
+  await press("Tracking", "tab");
+  await press("Record the disposition");
+  await captureWithText("What has the family chosen?", "disposition");
+  await press("Close");
   await press("Back");
 
   await press("Tasks", "tab");
@@ -37,6 +51,9 @@ export default async ({ page, capture, signIn }) => {
   await press(/Ruth Takahashi/);
   await captureWithText("The tag is on", "assign");
   await press("Close");
+  await press("In our care");
+  await captureWithText("2 people named Greene", "in-our-care");
+  await press("Back");
 
   await press("Cases", "tab");
   await press("New case");
