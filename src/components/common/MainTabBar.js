@@ -27,7 +27,7 @@ const MainTabBar = (tabBarProps) => {
             const { icon, selectedIcon = icon } = options;
             return (
               <Touchable key={key} style={styles.tab} {...touchableProps}>
-                <View>
+                <View aria-hidden>
                   <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
                   <CountBadge count={badgeCount} style={styles.badge} />
                 </View>

@@ -7,7 +7,7 @@ import DraftNotice from "./DraftNotice";
 import SaveButton from "./SaveButton";
 
 // Keeps the top of the card, and its title, in view above a card's first field.
-const REVEAL_MARGIN = 44;
+export const REVEAL_MARGIN = 44;
 
 /** A scrolling form with Save above the keyboard. It opens at the field named `focusField`. */
 const RecordFormPage = ({ form, saveLabel, focusField, children }) => {

@@ -8,7 +8,7 @@ import { createFormHarness } from "../../../tests/support/formHarness";
 import { useRecordContext } from "../../hooks/useRecordContext";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import RecordFields from "./RecordFields";
-import RecordFormPage from "./RecordFormPage";
+import RecordFormPage, { REVEAL_MARGIN } from "./RecordFormPage";
 
 const VITALS = {
   firstName: "Margaret",
@@ -167,7 +167,7 @@ describe("errors", () => {
     await saveForm();
 
     expect(screen.getAllByRole("alert")).toHaveLength(2);
-    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 420 });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 420 - REVEAL_MARGIN });
     expect(getFocusedLabel()).toBe("Date of birth");
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
