@@ -1,9 +1,8 @@
-import { useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { resolveCaseListView } from "../../domain/caseListView";
 import { readCaseListView, saveCaseListView } from "../services/caseList";
 import { useDeviceDatabase } from "./useDeviceDatabase";
-import { useLocalQuery } from "./useLocalQuery";
 import { useOrganisation } from "./useOrganisation";
 import { useSaveAction } from "./useSaveAction";
 
@@ -15,9 +14,9 @@ export const useCaseListView = () => {
   const { caseTypes } = useOrganisation();
   const queryClient = useQueryClient();
   const runSave = useSaveAction();
-  const { data: view } = useLocalQuery({
+  const { data: view } = useQuery({
     queryKey: QUERY_KEY,
-    read: () => readCaseListView(deviceDatabase),
+    queryFn: () => readCaseListView(deviceDatabase),
     select: (savedView) => resolveCaseListView(savedView, caseTypes),
   });
 

@@ -25,6 +25,13 @@ const isWatched = (watches, change) =>
     (key) => !watches[key] || change[key] === undefined || change[key] === watches[key],
   );
 
+/** Reads the enabled queries that were invalidated, or never read, while they were disabled. */
+export const refetchOutdatedQueries = (queryClient) =>
+  queryClient.refetchQueries(
+    { type: "active", predicate: (query) => query.isStaleByTime(Infinity) },
+    JOIN_RUNNING_READ,
+  );
+
 /** One QueryClient per session. Storage's change events invalidate the queries that watch them. */
 export const useSessionQueryClient = (session) => {
   const [queryClient] = useState(createQueryClient);
@@ -35,7 +42,10 @@ export const useSessionQueryClient = (session) => {
         Boolean(meta?.watches) && changes.some((change) => isWatched(meta.watches, change));
       // A read in flight may hold the old rows. It finishes first, so that a stream of changes
       // cannot starve it; any read that starts later already sees this change.
-      await queryClient.refetchQueries({ predicate, fetchStatus: "fetching" }, JOIN_RUNNING_READ);
+      const runningQueries = queryClient
+        .getQueryCache()
+        .findAll({ predicate, fetchStatus: "fetching" });
+      await Promise.allSettled(runningQueries.map(({ promise }) => promise));
       await queryClient.invalidateQueries({ predicate }, JOIN_RUNNING_READ);
     });
     return () => {
