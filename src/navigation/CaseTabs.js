@@ -18,14 +18,14 @@ const Tab = createBottomTabNavigator();
 
 // The names are the last segment of a notification's targetPath.
 const TABS = [
-  { name: "overview", title: "Overview", component: OverviewTab },
-  { name: "vitals", title: "Vitals", component: VitalsTab },
-  { name: "demographics", title: "Demographics", component: DemographicsTab },
-  { name: "service", title: "Service Details", component: ServiceTab },
-  { name: "family", title: "Family", component: FamilyTab },
-  { name: "notes", title: "Notes", component: NotesTab },
-  { name: "tasks", title: "Tasks", component: CaseTasksTab },
-  { name: "tracking", title: "Tracking", component: TrackingTab },
+  { name: "overview", title: "Overview", getComponent: () => OverviewTab },
+  { name: "vitals", title: "Vitals", getComponent: () => VitalsTab },
+  { name: "demographics", title: "Demographics", getComponent: () => DemographicsTab },
+  { name: "service", title: "Service Details", getComponent: () => ServiceTab },
+  { name: "family", title: "Family", getComponent: () => FamilyTab },
+  { name: "notes", title: "Notes", getComponent: () => NotesTab },
+  { name: "tasks", title: "Tasks", getComponent: () => CaseTasksTab },
+  { name: "tracking", title: "Tracking", getComponent: () => TrackingTab },
 ];
 
 const SCREEN_OPTIONS = { headerShown: false, tabBarPosition: "top" };
@@ -46,11 +46,11 @@ const CaseTabs = ({ route }) => {
     <>
       <CaseHeader caseSummary={caseSummary} />
       <Tab.Navigator backBehavior="none" tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-        {TABS.map(({ name, title, component }) => (
+        {TABS.map(({ name, title, getComponent }) => (
           <Tab.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             initialParams={{ caseId }}
             options={{ title }}
           />

@@ -13,19 +13,29 @@ const Tab = createBottomTabNavigator();
 const TABS = [
   {
     name: "Cases",
-    component: CaseListScreen,
+    getComponent: () => CaseListScreen,
     icon: "folder-account-outline",
     selectedIcon: "folder-account",
   },
   {
     name: "Tasks",
-    component: TaskListScreen,
+    getComponent: () => TaskListScreen,
     icon: "check-circle-outline",
     selectedIcon: "check-circle",
   },
-  { name: "Scan", component: ScanScreen, icon: "barcode-scan" },
-  { name: "Notifications", component: InboxScreen, icon: "bell-outline", selectedIcon: "bell" },
-  { name: "Settings", component: SettingsScreen, icon: "cog-outline", selectedIcon: "cog" },
+  { name: "Scan", getComponent: () => ScanScreen, icon: "barcode-scan" },
+  {
+    name: "Notifications",
+    getComponent: () => InboxScreen,
+    icon: "bell-outline",
+    selectedIcon: "bell",
+  },
+  {
+    name: "Settings",
+    getComponent: () => SettingsScreen,
+    icon: "cog-outline",
+    selectedIcon: "cog",
+  },
 ];
 
 const renderTabBar = (props) => <MainTabBar {...props} />;
@@ -35,11 +45,11 @@ const MainTabs = () => {
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, component, ...icons }) => (
+      {TABS.map(({ name, getComponent, ...icons }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{ ...icons, tabBarBadge: badgeCounts[name] }}
         />
       ))}

@@ -22,6 +22,7 @@ import { taskRoutes } from "./routes/taskRoutes";
 
 const Stack = createStackNavigator();
 
+// Each value returns its screen, so that the screen's modules load when it is first opened.
 const ROUTES = {
   ...accountRoutes,
   ...caseListRoutes,
@@ -57,9 +58,9 @@ const WorkspaceNavigator = () => {
           <SheetHost dismissalKey={tap}>
             <Stack.Navigator screenOptions={screenOptions}>
               <Stack.Screen name="Main" component={MainTabs} />
-              <Stack.Screen name="Case" component={CaseTabs} getId={getCaseId} />
-              {Object.entries(ROUTES).map(([name, component]) => (
-                <Stack.Screen key={name} name={name} component={component} />
+              <Stack.Screen name="Case" getComponent={() => CaseTabs} getId={getCaseId} />
+              {Object.entries(ROUTES).map(([name, getComponent]) => (
+                <Stack.Screen key={name} name={name} getComponent={getComponent} />
               ))}
             </Stack.Navigator>
             <SyncNotices />

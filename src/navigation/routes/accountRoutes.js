@@ -3,7 +3,7 @@ import EnableTwoFactorScreen from "../../screens/settings/EnableTwoFactorScreen"
 import PasscodeScreen from "../../screens/settings/PasscodeScreen";
 
 export const accountRoutes = {
-  DisableTwoFactor: DisableTwoFactorScreen,
-  EnableTwoFactor: EnableTwoFactorScreen,
-  Passcode: PasscodeScreen,
+  DisableTwoFactor: () => DisableTwoFactorScreen,
+  EnableTwoFactor: () => EnableTwoFactorScreen,
+  Passcode: () => PasscodeScreen,
 };

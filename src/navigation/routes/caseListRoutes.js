@@ -3,7 +3,7 @@ import NewCaseScreen from "../../screens/cases/NewCaseScreen";
 import ServicesTodayScreen from "../../screens/cases/ServicesTodayScreen";
 
 export const caseListRoutes = {
-  FamiliesWaiting: FamiliesWaitingScreen,
-  NewCase: NewCaseScreen,
-  ServicesToday: ServicesTodayScreen,
+  FamiliesWaiting: () => FamiliesWaitingScreen,
+  NewCase: () => NewCaseScreen,
+  ServicesToday: () => ServicesTodayScreen,
 };

@@ -3,7 +3,7 @@ import CorrectChangeScreen from "../../screens/sync/CorrectChangeScreen";
 import SyncScreen from "../../screens/sync/SyncScreen";
 
 export const caseRoutes = {
-  EditCaseRecord: EditCaseRecordScreen,
-  Sync: SyncScreen,
-  CorrectChange: CorrectChangeScreen,
+  EditCaseRecord: () => EditCaseRecordScreen,
+  Sync: () => SyncScreen,
+  CorrectChange: () => CorrectChangeScreen,
 };

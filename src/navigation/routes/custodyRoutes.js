@@ -8,12 +8,12 @@ import VerifyIdentityScreen from "../../screens/custody/VerifyIdentityScreen";
 import VoidEntryScreen from "../../screens/custody/VoidEntryScreen";
 
 export const custodyRoutes = {
-  AssignTag: AssignTagScreen,
-  InOurCare: InOurCareScreen,
-  ReceiveRemains: ReceiveRemainsScreen,
-  RecordDisposition: RecordDispositionScreen,
-  ReleaseTag: ReleaseTagScreen,
-  SendToCremation: SendToCremationScreen,
-  VerifyIdentity: VerifyIdentityScreen,
-  VoidEntry: VoidEntryScreen,
+  AssignTag: () => AssignTagScreen,
+  InOurCare: () => InOurCareScreen,
+  ReceiveRemains: () => ReceiveRemainsScreen,
+  RecordDisposition: () => RecordDispositionScreen,
+  ReleaseTag: () => ReleaseTagScreen,
+  SendToCremation: () => SendToCremationScreen,
+  VerifyIdentity: () => VerifyIdentityScreen,
+  VoidEntry: () => VoidEntryScreen,
 };

@@ -4,8 +4,8 @@ import TagCoworkerScreen from "../../screens/notes/TagCoworkerScreen";
 import EditServiceScreen from "../../screens/service/EditServiceScreen";
 
 export const noteRoutes = {
-  EditNote: EditNoteScreen,
-  AppendToNote: AppendToNoteScreen,
-  TagCoworker: TagCoworkerScreen,
-  EditService: EditServiceScreen,
+  EditNote: () => EditNoteScreen,
+  AppendToNote: () => AppendToNoteScreen,
+  TagCoworker: () => TagCoworkerScreen,
+  EditService: () => EditServiceScreen,
 };

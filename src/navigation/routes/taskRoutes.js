@@ -2,6 +2,6 @@ import NotificationSettingsScreen from "../../screens/notifications/Notification
 import EditTaskScreen from "../../screens/tasks/EditTaskScreen";
 
 export const taskRoutes = {
-  EditTask: EditTaskScreen,
-  NotificationSettings: NotificationSettingsScreen,
+  EditTask: () => EditTaskScreen,
+  NotificationSettings: () => NotificationSettingsScreen,
 };
