@@ -10,6 +10,7 @@ import {
   SYNC_MARKERS,
   writeMarkers,
 } from "../storage/syncMarkers.js";
+import { isCoveredByFeed } from "./feeds.js";
 import { commitInScope } from "./listen.js";
 import {
   createCaseDetailPageQuery,
@@ -31,8 +32,13 @@ const fetchPage = async (context, collection, caseId, position) => {
     createCaseDetailPageQuery(context, collection, caseId, position),
   );
   const docs = snapshots.slice(0, pageSize);
-  const isLastPage = snapshots.length <= pageSize;
-  const nextPosition = isLastPage ? null : getPagePosition(docs.at(-1), collection, sortField);
+  const olderSnapshot = snapshots[pageSize];
+  const nextPosition = olderSnapshot ? getPagePosition(docs.at(-1), collection, sortField) : null;
+  // The feed can deliver more than a page. `nextPosition` must lead to a document the phone lacks.
+  if (olderSnapshot && (await isCoveredByFeed(context, collection, olderSnapshot))) {
+    const olderPage = await fetchPage(context, collection, caseId, nextPosition);
+    return { ...olderPage, docs: [...docs, ...olderPage.docs] };
+  }
   return { docs, collection, caseIds: [caseId], nextPosition };
 };
 

@@ -1,5 +1,6 @@
 import { COLLECTIONS, LIVE_COLLECTIONS } from "../../domain/collections.js";
 import { decodeSnapshot } from "../../domain/firestoreCodec.js";
+import { readDocument } from "../storage/documents.js";
 import { getFeedMarkerKey, readMarker, SYNC_MARKERS, writeMarker } from "../storage/syncMarkers.js";
 import { commitInScope, listen } from "./listen.js";
 import {
@@ -37,6 +38,14 @@ const commitFeedDocuments = (context, collection, snapshots, markerFields) =>
   });
 
 const getUpdatedAt = (snapshot) => Math.floor(snapshot.get("updatedAt").toMillis());
+
+/** True when the phone holds the document of `snapshot`, or its listener is about to deliver it. */
+export const isCoveredByFeed = async (context, collection, snapshot) => {
+  const marker = await readFeedMarker(context, collection);
+  if (!marker) return false;
+  if (getUpdatedAt(snapshot) > marker.cursor - CURSOR_OVERLAP_MS) return true;
+  return (await readDocument(context.database, snapshot.ref.path)) !== null;
+};
 
 /** The first sync: fixes the cursor, then fetches the open documents. */
 export const initializeFeed = async (context, collection) => {
