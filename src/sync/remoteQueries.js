@@ -2,6 +2,7 @@ import * as realtime from "firebase/firestore";
 import * as rest from "firebase/firestore/lite";
 
 import { COLLECTIONS } from "../../domain/collections.js";
+import { getOrganisationPath } from "../../domain/paths.js";
 import { withTimeout } from "./withTimeout.js";
 
 // Every query that the phone makes. Each needs its index in firestore.indexes.json.
@@ -51,9 +52,19 @@ export const createChangesQuery = (source, collection, sinceMs) =>
     realtime.orderBy("updatedAt"),
   ]);
 
+/**
+ * Of a nested collection it reads only the organisation's own documents. A case's come with its
+ * details, so the unfinished tasks that closed cases accumulate are not downloaded.
+ */
 export const createOpenDocumentsQuery = (source, collection) => {
-  const { field, values } = COLLECTIONS[collection].openFilter;
-  return createQuery(source, collection, rest.where(field, "in", values));
+  const { isNested, openFilter } = COLLECTIONS[collection];
+  const isOpen = rest.where(openFilter.field, "in", openFilter.values);
+  if (!isNested) return createQuery(source, collection, isOpen);
+  return rest.query(
+    rest.collection(source.restFirestore, getOrganisationPath(source.orgId), collection),
+    rest.where("orgId", "==", source.orgId),
+    isOpen,
+  );
 };
 
 export const createBackfillQuery = (source, collection, position, pageSize) =>

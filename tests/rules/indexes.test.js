@@ -4,7 +4,10 @@ import * as remoteQueries from "../../src/sync/remoteQueries.js";
 
 // The emulator enforces no indexes. These builders turn each query into the index that it needs.
 jest.mock("firebase/firestore", () => ({
-  collection: (_firestore, name) => ({ collectionGroup: name, queryScope: "COLLECTION" }),
+  collection: (_firestore, ...segments) => ({
+    collectionGroup: segments.at(-1),
+    queryScope: "COLLECTION",
+  }),
   collectionGroup: (_firestore, name) => ({
     collectionGroup: name,
     queryScope: "COLLECTION_GROUP",
