@@ -13,6 +13,7 @@ export const sizes = {
   floatingAction: 56,
   sheetPadding: 20,
   maxColumnWidth: 640,
+  maxAccountWidth: 440,
 };
 export const shadows = { floating: "0 4px 14px rgba(8, 32, 58, 0.28)" };
 export const MOTION_DURATION_MS = 220;

@@ -34,11 +34,13 @@ export const useCaseSyncState = ({ id, syncState }) => {
 
 /**
  * Returns `findBlockedEdit(fieldName)`: the rejected or conflicting entry that holds the author's
- * value for that field of the document at `path`, if there is one.
+ * value for that field of the document at `path`, if there is one. The mutation with
+ * `correctedId` is the one being corrected, and blocks nothing.
  */
-export const useBlockedEdits = (record, path) => {
+export const useBlockedEdits = (record, path, correctedId) => {
   const entries = useBlockedQuery({ enabled: Boolean(path) }) ?? NO_ENTRIES;
-  return (fieldName) => findBlockedEdit(entries, path, record.getFieldGroup(fieldName));
+  const otherEntries = entries.filter(({ mutation }) => mutation.id !== correctedId);
+  return (fieldName) => findBlockedEdit(otherEntries, path, record.getFieldGroup(fieldName));
 };
 
 /** `{ waiting, conflict, failed }`, or undefined until SQLite has answered. */

@@ -29,19 +29,21 @@ const toFormErrors = ({ issues }) =>
  * `onSave({ changedFields, baseValues, values })` resolves once the change is durable, and rejects
  * otherwise; the error's `userMessage`, if any, is shown. `changedFields` may be empty.
  * `draftKey` must not change while the form is mounted. `path` is the edited document's; a field
- * of it that has a rejected or conflicting edit takes no new input until that edit is resolved.
+ * of it that has a rejected or conflicting edit takes no new input until that edit is resolved,
+ * unless the form corrects that mutation, `correctedId`.
  */
 export const useRecordForm = ({
   record,
   values,
   path = values?.path,
+  correctedId,
   draftKey,
   context,
   onSave,
 }) => {
   const storedValues = values ?? NO_VALUES;
   const registry = useFieldRegistry();
-  const findBlockedEdit = useBlockedEdits(record, path);
+  const findBlockedEdit = useBlockedEdits(record, path, correctedId);
   const [isDraftRestored, setIsDraftRestored] = useState(false);
   const [saveError, setSaveError] = useState(null);
   const [announcement, setAnnouncement] = useState(null);

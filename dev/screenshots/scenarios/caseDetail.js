@@ -96,7 +96,7 @@ export default async ({ page, capture, signIn, setOffline, admin }) => {
   await press("Vitals", "tab");
   await capture("case-notices");
   await press("Edit Dates");
-  await page.getByText("Review it first.").first().waitFor();
+  await page.getByText("Your change was not accepted").first().waitFor();
   await capture("case-form-blocked");
   await press(/^Close$/);
   await press("Review Vitals");

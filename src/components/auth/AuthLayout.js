@@ -13,7 +13,6 @@ import Logo from "../common/Logo";
 const BUTTON_CLEARANCE = 104;
 
 const MIN_WIDTH_WITH_TAGLINE = 290;
-const CARD_WIDTH = 440;
 
 const Brand = ({ style }) => {
   const isShortScreen = useIsShortScreen();
@@ -94,7 +93,7 @@ const styles = StyleSheet.create({
   },
   brandAboveCard: { flexGrow: 0, paddingBottom: spacing.xxl },
   card: {
-    maxWidth: CARD_WIDTH,
+    maxWidth: sizes.maxAccountWidth,
     marginBottom: spacing.xxl,
     paddingBottom: spacing.xl,
     borderRadius: radius.sheet,

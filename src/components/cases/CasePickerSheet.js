@@ -6,25 +6,8 @@ import { useCaseList } from "../../hooks/useCaseList";
 import ActionButton from "../common/ActionButton";
 import BottomSheet from "../common/BottomSheet";
 import EmptyState from "../common/EmptyState";
-import SearchBar from "../common/SearchBar";
+import SheetSearchBar from "../common/SheetSearchBar";
 import CaseChoiceRow from "./CaseChoiceRow";
-
-// The text lives here, inside the sheet's portal, so that the cursor stays where it is.
-const PickerSearchBar = ({ onChange }) => {
-  const [text, setText] = useState("");
-  const changeText = (nextText) => {
-    setText(nextText);
-    onChange(nextText);
-  };
-  return (
-    <SearchBar
-      isOnHeader={false}
-      placeholder="Search open cases"
-      value={text}
-      onChangeText={changeText}
-    />
-  );
-};
 
 const NO_MATCH = {
   icon: "magnify",
@@ -58,7 +41,7 @@ const OpenCasePicker = ({ title = "Choose a case", onClose, onSelect }) => {
       message={
         result?.isApproximate && caseRows.length > 0 ? "No exact match. These are similar." : null
       }
-      header={<PickerSearchBar onChange={setSearchText} />}
+      header={<SheetSearchBar placeholder="Search open cases" onChange={setSearchText} />}
       onClose={onClose}
     >
       {caseRows.map((caseRow) => (

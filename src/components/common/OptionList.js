@@ -1,13 +1,8 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { normalizeSearchText } from "../../../domain/searchText";
-import { spacing } from "../../constants/theme";
 import CheckRow from "./CheckRow";
 import EmptyState from "./EmptyState";
-import SearchBar from "./SearchBar";
 
-const OptionList = ({ options, isSearchable, role, selectedValues, onSelect, emptyMessage }) => {
-  const [query, setQuery] = useState("");
+const OptionList = ({ options, query, role, selectedValues, onSelect, emptyMessage }) => {
   const searchText = normalizeSearchText(query);
   const matchingOptions = options.filter(({ label, description = "" }) =>
     normalizeSearchText(`${label} ${description}`).includes(searchText),
@@ -15,16 +10,6 @@ const OptionList = ({ options, isSearchable, role, selectedValues, onSelect, emp
 
   return (
     <>
-      {isSearchable && (
-        <View style={styles.search}>
-          <SearchBar
-            isOnHeader={false}
-            placeholder="Search"
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
-      )}
       {matchingOptions.map((option) => (
         <CheckRow
           key={option.value}
@@ -46,9 +31,5 @@ const OptionList = ({ options, isSearchable, role, selectedValues, onSelect, emp
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
 
 export default OptionList;

@@ -1,15 +1,15 @@
+import { useState } from "react";
 import BottomSheet from "./BottomSheet";
 import ButtonRow from "./ButtonRow";
 import OptionList from "./OptionList";
+import SheetSearchBar from "./SheetSearchBar";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
 const toggleValue = (values, value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
-/** A single choice closes the sheet. With `isMultiple`, `value` is an array and each tap changes it. */
-const OptionSheet = ({
-  isOpen,
+const OpenOptionSheet = ({
   onClose,
   title,
   message,
@@ -21,6 +21,7 @@ const OptionSheet = ({
   clearLabel = "Clear",
   emptyMessage = "Nothing to choose from",
 }) => {
+  const [query, setQuery] = useState("");
   const selectedValues = [value ?? []].flat();
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const canClear = isClearable && selectedValues.length > 0;
@@ -44,17 +45,18 @@ const OptionSheet = ({
 
   return (
     <BottomSheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       title={title}
       message={message}
+      header={isSearchable && <SheetSearchBar placeholder="Search" onChange={setQuery} />}
       footer={footer}
       isTall={isSearchable}
       hasRows
     >
       <OptionList
         options={options}
-        isSearchable={isSearchable}
+        query={query}
         role={isMultiple ? "checkbox" : "radio"}
         selectedValues={selectedValues}
         onSelect={handleSelect}
@@ -63,5 +65,9 @@ const OptionSheet = ({
     </BottomSheet>
   );
 };
+
+/** A single choice closes the sheet. With `isMultiple`, `value` is an array and each tap changes it. */
+const OptionSheet = ({ isOpen, ...sheetProps }) =>
+  isOpen ? <OpenOptionSheet {...sheetProps} /> : null;
 
 export default OptionSheet;

@@ -17,12 +17,12 @@ const getVisibleSections = ({ record, context }, sectionIds, fieldNames) =>
     }))
     .filter(({ fields }) => fields.length > 0);
 
-const groupIntoRows = (fields) => {
+const groupIntoRows = (fields, isHalfWidth) => {
   const rows = [];
   for (const field of fields) {
     const lastRow = rows[rows.length - 1];
-    const hasFreeHalf = lastRow?.length === 1 && lastRow[0].isHalfWidth;
-    if (hasFreeHalf && field.isHalfWidth) lastRow.push(field);
+    const hasFreeHalf = lastRow?.length === 1 && isHalfWidth(lastRow[0]);
+    if (hasFreeHalf && isHalfWidth(field)) lastRow.push(field);
     else rows.push([field]);
   }
   return rows;
@@ -46,12 +46,14 @@ const RecordFields = ({
 }) => {
   const sections = getVisibleSections(form, sectionIds, fieldNames);
   const visibleFields = sections.flatMap(({ fields }) => fields);
+  // The notice that replaces a blocked field needs the whole row.
+  const isHalfWidth = (field) => field.isHalfWidth && !form.findBlockedEdit(field.name);
 
   return sections.map(({ id, title, fields }) => (
     <Fragment key={id}>
       {hasTitles && Boolean(title) && <SectionLabel>{title}</SectionLabel>}
       <Card>
-        {groupIntoRows(fields).map((row) => (
+        {groupIntoRows(fields, isHalfWidth).map((row) => (
           <FieldRow key={row[0].name}>
             {row.map((field) => (
               <RecordField

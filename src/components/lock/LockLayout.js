@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { columnStyle, spacing } from "../../constants/theme";
+import { columnStyle, MAX_TITLE_FONT_SCALE, sizes, spacing } from "../../constants/theme";
 import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import AppText from "../common/AppText";
 import Avatar from "../common/Avatar";
@@ -24,6 +24,7 @@ const LockLayout = ({ avatar, title, message, error, footer, children }) => {
               variant="title"
               color="onHeader"
               isCentered
+              numberOfLines={2}
               style={!isShortScreen && styles.spacedTitle}
             >
               {title}
@@ -31,6 +32,7 @@ const LockLayout = ({ avatar, title, message, error, footer, children }) => {
             <AppText
               role={error ? "alert" : undefined}
               color={error ? "onHeader" : "onHeaderSecondary"}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               weight={error ? "semibold" : "regular"}
               isCentered
             >
@@ -48,7 +50,7 @@ const LockLayout = ({ avatar, title, message, error, footer, children }) => {
 const styles = StyleSheet.create({
   content: {
     ...columnStyle,
-    maxWidth: 440,
+    maxWidth: sizes.maxAccountWidth,
     flexGrow: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,

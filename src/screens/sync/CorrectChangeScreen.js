@@ -18,8 +18,7 @@ const CorrectionForm = ({ entry, onSaved }) => {
   const form = useRecordForm({
     record,
     values: { ...useDocument(getPath(mutation)), ...mutation.changedFields },
-    // This form replaces the blocked edit, so its fields stay editable.
-    path: null,
+    correctedId: mutation.id,
     draftKey: `correction/${mutation.id}`,
     context: useChangeContext(mutation),
     onSave: async (correction) => {

@@ -1,11 +1,12 @@
 import { useState } from "react";
 
-import SelectField from "../../common/SelectField";
+import AlertBanner from "../../common/AlertBanner";
+import FieldFrame from "../../common/FieldFrame";
 import ChangeSheet from "../../sync/ChangeSheet";
 
-const HINTS = {
-  conflict: "Changed by someone else. Choose what to keep first.",
-  failed: "Your last change was not accepted. Review it first.",
+const BANNERS = {
+  conflict: { tone: "warning", message: "Changed by someone else" },
+  failed: { tone: "error", message: "Your change was not accepted" },
 };
 
 /** Replaces the input of a field that the blocked queue `entry` edits, and opens that entry. */
@@ -14,13 +15,16 @@ const BlockedInput = ({ label, entry }) => {
 
   return (
     <>
-      <SelectField
-        label={label}
-        value="Review"
-        icon="alert-circle-outline"
-        hint={HINTS[entry.state]}
-        onPress={() => setSelectedId(entry.mutation.id)}
-      />
+      <FieldFrame label={label}>
+        <AlertBanner
+          {...BANNERS[entry.state]}
+          action={{
+            label: "Review",
+            "aria-label": `Review ${label}`,
+            onPress: () => setSelectedId(entry.mutation.id),
+          }}
+        />
+      </FieldFrame>
       <ChangeSheet entries={[entry]} mutationId={selectedId} onClose={() => setSelectedId(null)} />
     </>
   );
