@@ -4,7 +4,7 @@ import BlockedChangeNotice from "./BlockedChangeNotice";
 import ClosedCaseNotice from "./ClosedCaseNotice";
 import DuplicateNotice from "./DuplicateNotice";
 
-/** What matters on every tab of a case. */
+/** The notices shown on every tab of a case. */
 const CaseNotices = ({ caseSummary }) => (
   <>
     <ConnectionStrip />

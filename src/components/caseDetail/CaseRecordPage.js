@@ -9,7 +9,7 @@ import ScrollPage from "../common/ScrollPage";
 import RecordView from "../form/RecordView";
 import CaseDetailLoader from "./CaseDetailLoader";
 
-/** The read view of one of a case's records, with the way into its form. */
+/** The read view of one of a case's records, with the buttons that open its form. */
 const CaseRecordPage = ({ caseId, collection, rowProps }) => {
   const navigation = useNavigation();
   const context = useRecordContext();

@@ -10,7 +10,7 @@ const DuplicateNotice = ({ caseSummary, otherCaseId }) => {
   const otherCase = useCase(otherCaseId);
   const openCase = useOpenCase();
   const runSave = useSaveAction();
-  // Closing one of the two cases settles the question.
+  // Closing either case resolves the duplicate.
   if (!otherCase || isCaseClosed(otherCase)) return null;
 
   return (

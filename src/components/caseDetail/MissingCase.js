@@ -6,12 +6,12 @@ import ScrollPage from "../common/ScrollPage";
 import SkeletonRows from "../common/SkeletonRows";
 import ConnectionStrip from "../sync/ConnectionStrip";
 
-/** Stands in for a case that SQLite is still reading, or that the phone does not hold. */
+/** The screen of a case that SQLite is still reading, or that the phone does not hold. */
 const MissingCase = ({ isLoading }) => {
   const navigation = useNavigation();
   return (
     <>
-      <HeaderBar onBack={navigation.goBack} />
+      <HeaderBar title="Case" onBack={navigation.goBack} />
       <ConnectionStrip />
       <ScrollPage>
         {isLoading ? (

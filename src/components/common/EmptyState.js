@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { MAX_COMPACT_FONT_SCALE, radius, spacing, tones } from "../../constants/theme";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -23,7 +24,8 @@ const EmptyState = ({
   const { colors } = useTheme();
   const { foreground, container } = tones[tone];
   const fontScale = useFontScale();
-  const circleSize = isCompact || fontScale > MAX_COMPACT_FONT_SCALE ? 64 : 112;
+  const hasLittleRoom = useIsShortScreen() || fontScale > MAX_COMPACT_FONT_SCALE;
+  const circleSize = isCompact || hasLittleRoom ? 64 : 112;
 
   return (
     <View style={[styles.container, isCompact && styles.compact]}>

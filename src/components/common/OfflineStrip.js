@@ -31,6 +31,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
+    // Separates it from a notice of the same colour.
+    marginBottom: 1,
     paddingVertical: spacing.sm,
   },
   message: { flex: 1 },

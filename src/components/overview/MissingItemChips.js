@@ -6,7 +6,7 @@ import { spacing } from "../../constants/theme";
 import ChoiceChip from "../common/ChoiceChip";
 
 // A new case lacks enough items to fill the screen.
-const MAX_COLLAPSED_CHIP_COUNT = 6;
+const MAX_COLLAPSED_CHIP_COUNT = 5;
 
 /** `items` are `[{ label, record, field }]`. Each chip opens the record's form at its field. */
 const MissingItemChips = ({ caseId, items }) => {

@@ -5,7 +5,7 @@ import { isTokenCurrent } from "../../../domain/twoFactor.js";
 import { fetchUser } from "../../sync/fetchUser.js";
 import { createTaskScope } from "../../sync/taskScope.js";
 
-// A refused request is only a reason to look: a failed token refresh causes the same refusal.
+// A refused request only triggers a check: a failed token refresh causes the same refusal.
 const REFUSAL_CODES = ["functions/unauthenticated", "permission-denied"];
 
 const isTokenRevoked = async (firebase) => {
