@@ -11,7 +11,7 @@ export const dispositionRecord = defineRecord({
         createSelectField({
           name: "disposition",
           label: "What has the family chosen?",
-          hint: "Laurel allows a cremation only when it is recorded here. This is also saved in Demographics.",
+          hint: "Needed before a release or a cremation. It can be changed later in Demographics.",
           options: ({ country }) => DISPOSITION_OPTIONS[country],
           isRequired: true,
           requiredMessage: "Choose the disposition",

@@ -87,6 +87,17 @@ const captureTabs = async ({ capture }, { press }, state) => {
   }
 };
 
+const captureOlderPageFailure = async ({ page, capture, expectError }, { press, openCase }) => {
+  await openCase(LONG_CASE.name);
+  expectError(/net::ERR_FAILED|RPC 'RunQuery'|RPC_ERROR/);
+  await page.route(DETAIL_FETCH_URL, (route) => route.abort());
+  await press("Notes", "tab");
+  await scrollToText(page, "Older notes could not be loaded", 2000);
+  await capture("notes-older-failed");
+  await press("Back");
+  await page.unroute(DETAIL_FETCH_URL);
+};
+
 const captureOlderPages = async ({ page, capture, setOffline }, steps) => {
   const { press, openCase, waitForText } = steps;
 
@@ -202,7 +213,13 @@ const captureTaskStates = async ({ page, capture, setOffline, admin }, steps) =>
   await waitForText("This task is not on this phone");
   await capture("tasks-edit-uncached");
   await press("Close");
+
   await press("Cases", "tab");
+  await steps.openCase("Ruth");
+  await press("Tasks", "tab");
+  await waitForText("Add what needs to be done");
+  await capture("tasks-case-empty");
+  await press("Back");
 };
 
 export default async (context) => {
@@ -210,9 +227,11 @@ export default async (context) => {
   const steps = createSteps(context.page);
   await seedDocuments(admin);
   await admin.firestore.doc(getTaskPath({ orgId: ORG_ID, taskId: "uncached" })).delete();
+  await admin.firestore.recursiveDelete(admin.firestore.collection("cases/ruth-takahashi/tasks"));
   await signIn();
 
   await captureTaskStates(context, steps);
+  await captureOlderPageFailure(context, steps);
   await captureOlderPages(context, steps);
   await captureNoteConflict(context, steps);
   await captureUnfetchedCases(context, steps);

@@ -43,7 +43,7 @@ export default async ({ page, capture, signIn, admin }) => {
   await captureWithText("Confirm organist", "tasks");
   await press("Scan", "tab");
   await scanTag("FH-00123");
-  await press("Cooler B", "radio");
+  await press("Transfer van", "radio");
   await capture("guide-scan");
   await press("Close");
   await scanTag("FH-00130");

@@ -7,14 +7,22 @@ import { useSession } from "../../hooks/useSession";
 import { saveCaseRecord } from "../../services/caseRecords";
 import RecordFields from "../form/RecordFields";
 import CaseCaption from "./CaseCaption";
-import ChipsInput from "./ChipsInput";
 import EntryFormPage from "./EntryFormPage";
+import RadioRowsInput from "./RadioRowsInput";
 import RefusalPage from "./RefusalPage";
 
 const TITLE = "Disposition";
 
+const CASE_CLOSED = {
+  tone: "neutral",
+  icon: "lock-outline",
+  title: "This case is closed",
+  explanation:
+    "It has no disposition. A director can reopen it in the office system and record one.",
+};
+
 const RENDER_INPUTS = {
-  disposition: (props) => <ChipsInput {...props} />,
+  disposition: (props) => <RadioRowsInput {...props} />,
 };
 
 const OpenCaseForm = ({ caseSummary, saveLabel, onSaved, children }) => {
@@ -45,12 +53,7 @@ const OpenCaseForm = ({ caseSummary, saveLabel, onSaved, children }) => {
 /** A screen that saves the case's disposition. No answer is suggested, even by the case type. */
 const DispositionForm = (props) =>
   isCaseClosed(props.caseSummary) ? (
-    <RefusalPage
-      title={TITLE}
-      caseSummary={props.caseSummary}
-      reason="The disposition cannot be recorded here"
-      advice="This case is closed. A director can reopen it in the office system."
-    >
+    <RefusalPage title={TITLE} caseSummary={props.caseSummary} verdict={CASE_CLOSED}>
       {props.children}
     </RefusalPage>
   ) : (

@@ -1,5 +1,5 @@
 import { releaseRecord } from "../../../domain/custody/records";
-import { describeTag, formatTagCode, getTagIcon } from "../../../domain/custody/tags";
+import { describeTag, formatTagCode, getTagIcon, isOnBody } from "../../../domain/custody/tags";
 import { useCaseDetailState } from "../../hooks/useCaseDetailState";
 import { useCaseDocuments } from "../../hooks/useDocuments";
 import { releaseTag } from "../../services/scanEvents";
@@ -22,7 +22,10 @@ const ReleaseForm = ({ caseSummary, tag }) => {
     values: { code },
     draftKey: `releaseTag/${caseId}/${code}`,
     saveEntry: releaseTag,
-    getConfirmation: ({ recipientName }) => `Released to ${recipientName}`,
+    getConfirmation: ({ recipientName }) =>
+      isOnBody(tag)
+        ? `Released to ${recipientName}`
+        : `${describeTag(tag)} released to ${recipientName}`,
   });
 
   return (

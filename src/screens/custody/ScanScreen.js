@@ -44,13 +44,15 @@ const ScanScreen = ({ navigation }) => {
         onTypedCode={showTag}
       >
         <TagConflictBanners />
-        <ActionButton
-          variant="tonal"
-          icon="account-group-outline"
-          label="In our care"
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
-          onPress={() => navigation.navigate("InOurCare")}
-        />
+        {code === null && (
+          <ActionButton
+            variant="tonal"
+            icon="account-group-outline"
+            label="In our care"
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
+            onPress={() => navigation.navigate("InOurCare")}
+          />
+        )}
       </TagScanner>
       {code !== null && isFocused && (
         <TagSheet key={code} code={code} onAssign={openAssignment} onClose={() => setCode(null)} />

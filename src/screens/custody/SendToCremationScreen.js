@@ -1,6 +1,4 @@
-import { isCaseClosed } from "../../../domain/caseStatus";
 import { isToBeCremated } from "../../../domain/custody/rules";
-import ActionButton from "../../components/common/ActionButton";
 import CremationChecklist from "../../components/custody/CremationChecklist";
 import DispositionForm from "../../components/custody/DispositionForm";
 import RefusalPage from "../../components/custody/RefusalPage";
@@ -10,7 +8,7 @@ import { useCase } from "../../hooks/useDocuments";
  * Shows the checklist only while the disposition is cremation, so a coworker's correction stops one
  * that is already open. `location` is the crematory chosen at a check-in.
  */
-const SendToCremationScreen = ({ navigation, route }) => {
+const SendToCremationScreen = ({ route }) => {
   const { caseId, location } = route.params;
   const caseSummary = useCase(caseId);
 
@@ -25,18 +23,13 @@ const SendToCremationScreen = ({ navigation, route }) => {
     <RefusalPage
       title="Cremation checklist"
       caseSummary={caseSummary}
-      reason="Do not cremate"
-      advice={`The recorded disposition is “${caseSummary.disposition}”. Stop and check with the director.`}
-    >
-      {!isCaseClosed(caseSummary) && (
-        <ActionButton
-          variant="text"
-          isCompact
-          label="Correct the disposition"
-          onPress={() => navigation.navigate("RecordDisposition", { caseId })}
-        />
-      )}
-    </RefusalPage>
+      verdict={{
+        tone: "error",
+        icon: "close-octagon",
+        title: "Do not cremate",
+        explanation: `The disposition in Demographics is “${caseSummary.disposition}”. Stop and check with the director.`,
+      }}
+    />
   );
 };
 
