@@ -11,7 +11,10 @@ export default async ({ page, capture, signIn, setOffline }) => {
   await page.getByText("Confirm organist").waitFor();
   await capture("tasks-mine");
 
-  await swipeLeft(page, page.getByText("Restock the transfer van"));
+  const swipedRow = page.getByText("Restock the transfer van");
+  // The rows are still moving back from the last variant's layout. A trial click waits for that.
+  await swipedRow.click({ trial: true });
+  await swipeLeft(page, swipedRow);
   await page.getByText("Task done").waitFor();
   await capture("tasks-swiped");
   await page.getByText("Task done").waitFor({ state: "hidden" });
