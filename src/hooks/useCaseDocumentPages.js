@@ -26,5 +26,7 @@ export const useCaseDocumentPages = (caseId, collection) => {
     isFetching: pageFetch.isPending,
     hasFailed: pageFetch.isError,
     showOlderPage,
+    // A failure resizes the list's footer, which reports the end again and would retry forever.
+    onEndReached: pageFetch.isError ? undefined : showOlderPage,
   };
 };

@@ -191,3 +191,18 @@ test("a case with 500 notes reads one page to open, and one more for older notes
   await pressButton("Show older notes");
   await waitFor(async () => expect(await countCachedNotes(phone, director.id, caseId)).toBe(60));
 });
+
+test("an older page that failed is not requested again by scrolling", async () => {
+  await addPastNotes({ orgId, caseId, authorId: staff.id }, 31);
+  const phone = await launchOnNotes();
+  await screen.findByText("Note 0");
+  await phone.network.cut();
+  await pressButton("Show older notes");
+  await screen.findByText("Older notes could not be loaded.");
+  await phone.network.restore();
+
+  fireEvent(screen.getByText("Note 0"), "endReached");
+  await submitNote("Written after the failure");
+
+  expect(screen.getByText("Older notes could not be loaded.")).toBeOnTheScreen();
+});

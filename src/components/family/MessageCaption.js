@@ -20,11 +20,16 @@ const getDeliveryState = ({ direction, state, syncState }) => {
 
 const MessageCaption = ({ message, senderName, time, action }) => {
   const deliveryState = getDeliveryState(message);
+  const isOutbound = message.direction === "out";
   const color = deliveryState?.color ?? "textSecondary";
   return (
-    <View style={[styles.row, message.direction === "out" && styles.outboundRow]}>
+    <View style={[styles.row, isOutbound && styles.outboundRow]}>
       <View style={styles.status}>
-        <AppText variant="caption" color={color} style={styles.text}>
+        <AppText
+          variant="caption"
+          color={color}
+          style={[styles.text, isOutbound && styles.outboundText]}
+        >
           {joinDetails([senderName, time, deliveryState?.label])}
         </AppText>
         {deliveryState && <Icon name={deliveryState.icon} size={15} color={color} />}
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
   outboundRow: { justifyContent: "flex-end" },
   status: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },
+  outboundText: { textAlign: "right" },
   // The touch target is taller than the caption.
   action: { marginVertical: -spacing.md, paddingHorizontal: spacing.xs },
 });

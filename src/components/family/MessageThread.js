@@ -81,7 +81,7 @@ const MessageThread = ({ caseId, isEditable, ref }) => {
         inverted
         data={messages}
         renderItem={renderMessage}
-        onEndReached={paging.showOlderPage}
+        onEndReached={paging.onEndReached}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

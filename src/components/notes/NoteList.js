@@ -39,6 +39,8 @@ const NoteList = ({ caseId, isEditable, ref }) => {
   const [menu, setMenu] = useState({ noteId: null, isOpen: false });
   const [reviewedMutationId, setReviewedMutationId] = useState(null);
   useMarkNotesRead(caseId);
+  // A list without data reports its end, which would fetch an older page.
+  if (!notes) return null;
 
   const renderNote = ({ item: note }) => {
     const blockedEntry = blockedEntries.find(({ mutation }) => mutation.documentId === note.id);
@@ -54,18 +56,18 @@ const NoteList = ({ caseId, isEditable, ref }) => {
     );
   };
 
-  const menuNote = notes?.find(({ id }) => id === menu.noteId);
+  const menuNote = notes.find(({ id }) => id === menu.noteId);
   return (
     <>
       <FlatList
         ref={ref}
         data={notes}
         renderItem={renderNote}
-        onEndReached={paging.showOlderPage}
+        onEndReached={paging.onEndReached}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}
-        ListEmptyComponent={notes && <NoNotesState isEditable={isEditable} />}
+        ListEmptyComponent={<NoNotesState isEditable={isEditable} />}
         ListFooterComponent={
           paging.hasOlderPage ? <OlderPageFooter noun="notes" {...paging} /> : null
         }
