@@ -23,12 +23,13 @@ const startPrefetch = (context) => {
 
 const runFeeds = async (context, onInitialized) => {
   const { scope } = context;
-  await Promise.all(
-    LIVE_COLLECTIONS.map(async (collection) => {
-      await scope.retry(() => initializeFeed(context, collection));
-      scope.retry(({ resetBackoff }) => followFeed(context, collection, resetBackoff));
-    }),
-  );
+  const startFeed = async (collection) => {
+    await scope.retry(() => initializeFeed(context, collection));
+    scope.retry(({ resetBackoff }) => followFeed(context, collection, resetBackoff));
+  };
+  // In a first sync, the open cases would otherwise be committed after every other collection.
+  await startFeed("cases");
+  await Promise.all(LIVE_COLLECTIONS.filter((name) => name !== "cases").map(startFeed));
   // Details are fetched only once every cursor is fixed, so that no change falls in between.
   onInitialized();
   await Promise.all([
