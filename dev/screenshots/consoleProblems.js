@@ -1,5 +1,8 @@
 // react-native-web has no native animation driver, which the toast and Paper ask for.
 const WEB_SHIM_WARNING = /^Animated: `useNativeDriver` is not supported/;
+// Firebase writes a usage heartbeat to IndexedDB, which a phone lacks. The write can outlast the
+// temporary app of a sign-in that fails at once.
+const HEARTBEAT_WARNING = /@firebase\/app: .+\(app\/app-deleted\)/;
 // Chromium and the Firestore SDK log every request that fails while the phone is offline.
 const OFFLINE_MESSAGES = [
   /net::ERR_INTERNET_DISCONNECTED/,
@@ -16,6 +19,7 @@ const CREDENTIAL_URL = /accounts:|securetoken|Totp/;
 export async function watchConsole(page, { hasBeenOffline, onProblem }) {
   const isExpected = (text, url) =>
     WEB_SHIM_WARNING.test(text) ||
+    HEARTBEAT_WARNING.test(text) ||
     (hasBeenOffline() && OFFLINE_MESSAGES.some((pattern) => pattern.test(text))) ||
     (REFUSAL_MESSAGE.test(text) && CREDENTIAL_URL.test(url));
 
