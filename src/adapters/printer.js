@@ -48,9 +48,11 @@ export const createPrinter = () => {
       deleteSharedFiles();
       throw error;
     }
-    if (Platform.OS === "android")
+    if (Platform.OS === "android") {
       deletionTimer = setTimeout(deleteSharedFiles, ANDROID_READ_PERIOD_MS);
-    else deleteSharedFiles();
+    } else {
+      deleteSharedFiles();
+    }
   };
 
   // The app may have been killed with the share sheet open.

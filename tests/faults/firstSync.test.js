@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { COLLECTIONS } from "../../domain/collections.js";
 import { encodeDocument } from "../../domain/firestoreCodec.js";
 import { getCasePath, getOrganisationPath } from "../../domain/paths.js";
@@ -10,7 +12,6 @@ import { createTeam } from "../support/mutations.js";
 import { openSession } from "../support/session.js";
 import { waitUntil } from "../support/waitUntil.js";
 
-const HOUR_MS = 3_600_000;
 const { backfillLimit } = COLLECTIONS.tasks;
 
 let device, session, taskIds;
@@ -30,7 +31,7 @@ beforeAll(async () => {
   const batch = firestore.batch();
   for (const [index, [id, taskCaseId]] of tasks.entries()) {
     const parentPath = taskCaseId ? getCasePath(taskCaseId) : getOrganisationPath(orgId);
-    const updatedAt = Date.now() - (index + 1) * HOUR_MS;
+    const updatedAt = Date.now() - (index + 1) * millisecondsInHour;
     batch.set(
       firestore.doc(`${parentPath}/tasks/${id}`),
       encodeDocument({ orgId, caseId: taskCaseId, status: "open", version: 1, updatedAt }),
