@@ -8,7 +8,6 @@ import SheetHost from "../components/common/SheetHost";
 import SyncNotices from "../components/sync/SyncNotices";
 import { getNavigationTheme } from "../constants/theme";
 import { useOrganisation } from "../hooks/useOrganisation";
-import CorrectChangeScreen from "../screens/sync/CorrectChangeScreen";
 import CaseTabs from "./CaseTabs";
 import MainTabs from "./MainTabs";
 import NotificationRouter from "./NotificationRouter";
@@ -38,7 +37,7 @@ const ROUTES = {
 // Without an id, navigating to the focused route replaces its params and keeps its state, so one
 // case's unsaved input would pass to another.
 const getCaseId = ({ params }) => params.caseId;
-const getMutationId = ({ params }) => params.mutationId;
+const getParamsId = ({ params }) => JSON.stringify(params);
 
 /** Everything that a signed-in user sees inside one organisation. */
 const WorkspaceNavigator = () => {
@@ -63,13 +62,13 @@ const WorkspaceNavigator = () => {
             <Stack.Navigator screenOptions={screenOptions}>
               <Stack.Screen name="Main" component={MainTabs} />
               <Stack.Screen name="Case" getComponent={() => CaseTabs} getId={getCaseId} />
-              <Stack.Screen
-                name="CorrectChange"
-                getComponent={() => CorrectChangeScreen}
-                getId={getMutationId}
-              />
               {Object.entries(ROUTES).map(([name, getComponent]) => (
-                <Stack.Screen key={name} name={name} getComponent={getComponent} />
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  getComponent={getComponent}
+                  getId={getParamsId}
+                />
               ))}
             </Stack.Navigator>
             <SyncNotices />
