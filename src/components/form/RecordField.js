@@ -45,7 +45,8 @@ const RecordField = ({ form, field, nextField, people, addresses, renderInput })
   const blockedEntry = !fieldProps.isEdited && form.findBlockedEdit(field.name);
 
   const renderContent = () => {
-    if (blockedEntry) return <BlockedInput label={field.label} entry={blockedEntry} />;
+    if (blockedEntry)
+      return <BlockedInput label={field.label} error={fieldProps.error} entry={blockedEntry} />;
     return renderInput ? renderInput(inputProps) : <DeclaredInput {...inputProps} />;
   };
 

@@ -10,12 +10,12 @@ const BANNERS = {
 };
 
 /** Replaces the input of a field that the blocked queue `entry` edits, and opens that entry. */
-const BlockedInput = ({ label, entry }) => {
+const BlockedInput = ({ label, error, entry }) => {
   const [selectedId, setSelectedId] = useState(null);
 
   return (
     <>
-      <FieldFrame label={label}>
+      <FieldFrame label={label} error={error}>
         <AlertBanner
           {...BANNERS[entry.state]}
           action={{
