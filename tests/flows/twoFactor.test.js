@@ -5,6 +5,7 @@ import { launchSignedIn, pressButton, submitSignInForm } from "../support/app";
 import { getAdmin } from "../support/backend";
 import { readServerDocument } from "../support/mutations";
 import { enableTwoFactor, getCurrentCode, getExpiredCode, getNextCode } from "../support/twoFactor";
+import { waitUntil } from "../support/waitUntil";
 import {
   createStaffUser,
   enterCode,
@@ -95,8 +96,13 @@ test("a first valid code switches two-factor on, and this phone goes on syncing"
   await screen.findByText("Two-factor sign-in is on");
   expect(await isTwoFactorEnabled(user)).toBe(true);
   const { orgIds } = await readServerDocument(`users/${user.id}`);
-  await getAdmin().firestore.doc(`organisations/${orgIds[0]}`).update({ name: "Birch Hill" });
-  expect(await screen.findByText("Birch Hill")).toBeOnTheScreen();
+  const organisation = getAdmin().firestore.doc(`organisations/${orgIds[0]}`);
+  // The emulator never delivers a commit that coincides with a listener's start, so it is repeated.
+  await waitUntil(async () => {
+    await organisation.update({ name: "Birch Hill", updatedAt: Date.now() });
+    return screen.queryByText("Birch Hill");
+  });
+  expect(screen.getByText("Birch Hill")).toBeOnTheScreen();
 });
 
 test("a code switches two-factor off", async () => {
