@@ -54,7 +54,14 @@ const TagCodeField = ({ label, value, error, onChange, onScan }) => {
         >
           {formatTagCode(value)}
         </AppText>
-        {onScan && <IconAction icon="close" label="Use another tag" onPress={() => onChange("")} />}
+        {onScan && (
+          <IconAction
+            icon="close"
+            label="Use another tag"
+            onPress={() => onChange("")}
+            style={styles.clear}
+          />
+        )}
       </View>
     </FieldFrame>
   );
@@ -63,6 +70,7 @@ const TagCodeField = ({ label, value, error, onChange, onScan }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   symbol: { borderRadius: radius.input / 2, overflow: "hidden" },
+  clear: { marginHorizontal: -spacing.sm },
   code: { flex: 1, letterSpacing: 1 },
 });
 
