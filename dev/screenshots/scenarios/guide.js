@@ -43,7 +43,8 @@ export default async ({ page, capture, signIn, admin }) => {
   await captureWithText("Confirm organist", "tasks");
   await press("Scan", "tab");
   await scanTag("FH-00123");
-  await press("Transfer van", "radio");
+  // A real click would scroll the row of chips while the sheet rises.
+  await page.getByRole("radio", { name: "Transfer van" }).dispatchEvent("click");
   await capture("guide-scan");
   await press("Close");
   await scanTag("FH-00130");
