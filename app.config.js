@@ -14,7 +14,7 @@ const EMULATOR_VARIABLE_NAMES = [
 ];
 const APPLICATION_ID = "app.laurel.staff";
 // The stores require a higher number for every upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 // The theme's header colours.
 const LIGHT_BRAND_COLOR = "#0B4F8F";
 const DARK_BRAND_COLOR = "#10263D";

@@ -45,8 +45,9 @@ const RecordField = ({ form, field, nextField, people, addresses, renderInput })
   const blockedEntry = !fieldProps.isEdited && form.findBlockedEdit(field.name);
 
   const renderContent = () => {
-    if (blockedEntry)
+    if (blockedEntry) {
       return <BlockedInput label={field.label} error={fieldProps.error} entry={blockedEntry} />;
+    }
     return renderInput ? renderInput(inputProps) : <DeclaredInput {...inputProps} />;
   };
 
