@@ -37,4 +37,5 @@ test("shows no rows of the previous case while another loads", async () => {
   rerender({ caseId: "case2", limit: 30 });
 
   expect(result.current).toBeUndefined();
+  await waitFor(() => expect(result.current).toEqual([{ caseId: "case2" }]));
 });
